@@ -1,0 +1,3 @@
+export function loadDevelopmentEnvironment() {
+  process.loadEnvFile(new URL('development.env', import.meta.url));
+}

@@ -1,0 +1,33 @@
+import express from 'express';
+import { createApp } from '../src/app.js';
+import { loadCommonConfig } from '../src/config.js';
+import { createCommonDependencies, type Dependencies } from '../src/dependencies.js';
+import { handleError } from '../src/middleware/handleError.js';
+import { runServer } from '../src/server.js';
+import { runEntryPoint } from '../src/startup.js';
+import { allowWebPreview } from './allowWebPreview.js';
+import { prepareDatabase } from './databases.js';
+import { loadDevelopmentEnvironment } from './environment.js';
+import { createGoogleStandIn } from './googleStandIn.js';
+import { createSmsStandIn } from './smsStandIn.js';
+
+await runEntryPoint(async () => {
+  loadDevelopmentEnvironment();
+  const config = loadCommonConfig(process.env);
+  await prepareDatabase(config.database.url);
+
+  const sms = createSmsStandIn();
+  const google = await createGoogleStandIn();
+  const dependencies: Dependencies = {
+    ...(await createCommonDependencies(config)),
+    smsGateway: sms.gateway,
+    google: google.signIn,
+  };
+
+  const app = express();
+  app.use(allowWebPreview);
+  app.use(sms.router, google.router);
+  app.use(createApp(dependencies));
+  app.use(handleError);
+  await runServer(app, dependencies, config.core.listen);
+});
