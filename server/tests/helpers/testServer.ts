@@ -1,0 +1,61 @@
+import supertest from 'supertest';
+import { inject, onTestFinished } from 'vitest';
+import { createApp } from '../../src/app.js';
+import { createDatabase } from '../../src/database/connection.js';
+import type { Dependencies } from '../../src/dependencies.js';
+import { createLogger } from '../../src/logger.js';
+import { openDiskStorage } from '../../src/media/diskStorage.js';
+import type { SmsMessage } from '../../src/sms/gateway.js';
+import { addSeconds } from '../../src/time.js';
+import { createTemporaryDirectory, startHttpServer } from './resources.js';
+
+export const START_TIME = '2027-01-09T08:00:00.000Z';
+export const TOKEN_SECRET = 'a-test-secret-of-at-least-32-characters';
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+export type HttpClient = ReturnType<typeof supertest.agent>;
+
+export function createBearerClient(url: string, token: string): HttpClient {
+  return supertest.agent(url).auth(token, { type: 'bearer' });
+}
+
+/** Starts one instance on the run's database, with a fixed clock and recording gateways. */
+export async function startTestServer({
+  databaseUrl = inject('databaseUrl'),
+  ...overrides
+}: Partial<Dependencies> & { databaseUrl?: string } = {}) {
+  let currentTime = new Date(START_TIME);
+  const logLines: string[] = [];
+  const sentSms: SmsMessage[] = [];
+  const mediaDirectory = await createTemporaryDirectory();
+  const logger = createLogger('debug', { write: (line) => logLines.push(line) });
+  const database = createDatabase({ url: databaseUrl, poolSize: 4 }, logger);
+  onTestFinished(() => database.$client.end());
+
+  const dependencies: Dependencies = {
+    database,
+    logger,
+    getCurrentTime: () => currentTime,
+    tokenSecret: TOKEN_SECRET,
+    trustProxyHops: 0,
+    smsCountries: ['NG'],
+    smsGateway: { sendSms: (message) => Promise.resolve(void sentSms.push(message)) },
+    mediaStorage: await openDiskStorage(mediaDirectory),
+    google: null,
+    ...overrides,
+  };
+  const url = await startHttpServer(createApp(dependencies));
+
+  return {
+    url,
+    http: supertest.agent(url),
+    dependencies,
+    database,
+    mediaDirectory,
+    logLines,
+    sentSms,
+    advanceClock: (seconds: number) => {
+      currentTime = addSeconds(currentTime, seconds);
+    },
+  };
+}
