@@ -7,9 +7,11 @@ import { runServer } from '../src/server.js';
 import { runEntryPoint } from '../src/startup.js';
 import { allowWebPreview } from './allowWebPreview.js';
 import { prepareDatabase } from './databases.js';
+import { createDemoBotLinkRouter } from './demoBotLink.js';
 import { loadDevelopmentEnvironment } from './environment.js';
 import { createGoogleStandIn } from './googleStandIn.js';
 import { createSmsStandIn } from './smsStandIn.js';
+import { createWhatsAppStandIn } from './whatsAppStandIn.js';
 
 await runEntryPoint(async () => {
   loadDevelopmentEnvironment();
@@ -18,15 +20,17 @@ await runEntryPoint(async () => {
 
   const sms = createSmsStandIn();
   const google = await createGoogleStandIn();
+  const whatsApp = createWhatsAppStandIn();
   const dependencies: Dependencies = {
     ...(await createCommonDependencies(config)),
     smsGateway: sms.gateway,
     google: google.signIn,
+    whatsApp: whatsApp.connection,
   };
 
   const app = express();
   app.use(allowWebPreview);
-  app.use(sms.router, google.router);
+  app.use(sms.router, google.router, whatsApp.router, createDemoBotLinkRouter(dependencies));
   app.use(createApp(dependencies));
   app.use(handleError);
   await runServer(app, dependencies, config.core.listen);

@@ -1,5 +1,6 @@
 import { deleteExpiredPhoneCodes } from './auth/phoneCodeQueries.js';
 import { deleteExpiredSessions } from './auth/sessionQueries.js';
+import { deleteExpiredLinkCodes, deleteExpiredMessageIds } from './bot/senderQueries.js';
 import type { Dependencies } from './dependencies.js';
 import { purgeExpiredFiles } from './media/purge.js';
 import { deleteExpiredRateLimits } from './rateLimit/queries.js';
@@ -12,6 +13,8 @@ export async function deleteExpiredData(dependencies: Dependencies) {
   const now = dependencies.getCurrentTime();
   await deleteExpiredPhoneCodes(database, now);
   await deleteExpiredSessions(database, now);
+  await deleteExpiredLinkCodes(database, now);
+  await deleteExpiredMessageIds(database, now);
   await deleteExpiredRateLimits(database, now);
   await purgeExpiredFiles(dependencies);
 }

@@ -90,6 +90,25 @@ const googleSchema = z
   .object({ GOOGLE_CLIENT_IDS: listSchema.default([]) })
   .transform((env) => env.GOOGLE_CLIENT_IDS);
 
+const whatsAppSchema = z
+  .object({
+    WHATSAPP_API_URL: httpUrlSchema,
+    WHATSAPP_PHONE_NUMBER_ID: z.string().regex(/^\d+$/, 'must be the numeric id'),
+    WHATSAPP_ACCESS_TOKEN: z.string(),
+    WHATSAPP_APP_SECRET: z.string(),
+    WHATSAPP_VERIFY_TOKEN: z.string(),
+  })
+  .transform((env) => ({
+    cloudApi: {
+      apiUrl: env.WHATSAPP_API_URL,
+      phoneNumberId: env.WHATSAPP_PHONE_NUMBER_ID,
+      accessToken: env.WHATSAPP_ACCESS_TOKEN,
+    },
+    webhook: { appSecret: env.WHATSAPP_APP_SECRET, verifyToken: env.WHATSAPP_VERIFY_TOKEN },
+  }));
+
+const disabledSchema = z.transform(() => null);
+
 function hasVariableWithPrefix(environment: NodeJS.ProcessEnv, prefix: string): boolean {
   return Object.entries(environment).some(([name, value]) => name.startsWith(prefix) && value);
 }
@@ -134,6 +153,7 @@ export function loadProductionConfig(environment: NodeJS.ProcessEnv) {
     ...selectCommonSections(environment),
     kannel: kannelSchema,
     googleClientIds: googleSchema,
+    whatsApp: hasVariableWithPrefix(environment, 'WHATSAPP_') ? whatsAppSchema : disabledSchema,
   });
 }
 

@@ -8,6 +8,7 @@ import { openDiskStorage } from './media/diskStorage.js';
 import { createS3Storage } from './media/s3Storage.js';
 import type { MediaStorage } from './media/storage.js';
 import type { SmsGateway } from './sms/gateway.js';
+import type { WhatsAppConnection } from './whatsapp/client.js';
 
 /** Everything that an entry point hands to `createApp`. */
 export interface Dependencies {
@@ -21,6 +22,8 @@ export interface Dependencies {
   mediaStorage: MediaStorage;
   /** Null disables Google sign-in. */
   google: GoogleSignIn | null;
+  /** Null leaves the webhook unmounted. */
+  whatsApp: WhatsAppConnection | null;
 }
 
 /** Creates everything except the external services, which each entry point chooses. */

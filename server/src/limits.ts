@@ -18,3 +18,6 @@ export const MAX_VOICE_FILE_BYTES = 2 * MEBIBYTE;
 export const MAX_ACCOUNT_VOICE_BYTES = 2048 * MEBIBYTE;
 
 export const MAX_PENDING_DEBTS = 500;
+/** In a message to the bot, a smaller number is a quantity. */
+export const MIN_BOT_AMOUNT_KOBO = 5000;
+export const LINK_CODE_LIFETIME_MINUTES = 10;

@@ -7,6 +7,7 @@ import { createCommonDependencies, type Dependencies } from './dependencies.js';
 import { runServer } from './server.js';
 import { createKannelGateway } from './sms/kannel.js';
 import { runEntryPoint } from './startup.js';
+import { createCloudApiClient } from './whatsapp/client.js';
 
 await runEntryPoint(async () => {
   const config = loadProductionConfig(process.env);
@@ -19,6 +20,10 @@ await runEntryPoint(async () => {
       config.googleClientIds.length > 0
         ? { clientIds: config.googleClientIds, getKey: createRemoteJWKSet(GOOGLE_JWKS_URL) }
         : null,
+    whatsApp: config.whatsApp && {
+      ...config.whatsApp.webhook,
+      client: createCloudApiClient(config.whatsApp.cloudApi),
+    },
   };
   await runServer(createApp(dependencies), dependencies, config.core.listen);
 });

@@ -26,5 +26,5 @@ export function isEqualInConstantTime(actual: string, expected: string): boolean
 
 /** Removes what people add when they type or paste a code. */
 export function normalizeCode(typedCode: string): string {
-  return typedCode.replace(/[\s\p{Cf}\p{Pd}*]/gu, '').toUpperCase();
+  return typedCode.replace(/[\s\p{Cf}\p{P}]/gu, '').toUpperCase();
 }

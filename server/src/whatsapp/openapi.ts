@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { describeJsonBody, type Operation } from '../openapi/operations.js';
 import { handshakeQuerySchema, webhookPayloadSchema } from './schemas.js';
+import { SIGNATURE_HEADER } from './signature.js';
 
 export const whatsAppOperations: Operation[] = [
   {
@@ -20,7 +21,7 @@ export const whatsAppOperations: Operation[] = [
     operationId: 'receiveWhatsAppWebhook',
     summary: 'Receive messages from Meta (mounted only when WhatsApp is configured)',
     request: {
-      headers: z.object({ 'X-Hub-Signature-256': z.string() }),
+      headers: z.object({ [SIGNATURE_HEADER]: z.string() }),
       ...describeJsonBody(webhookPayloadSchema),
     },
     responses: { 200: { description: 'Every message is committed.' } },

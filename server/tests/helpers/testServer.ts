@@ -7,10 +7,12 @@ import { createLogger } from '../../src/logger.js';
 import { openDiskStorage } from '../../src/media/diskStorage.js';
 import type { SmsMessage } from '../../src/sms/gateway.js';
 import { addSeconds } from '../../src/time.js';
+import type { WhatsAppAddress } from '../../src/whatsapp/client.js';
 import { createTemporaryDirectory, startHttpServer } from './resources.js';
 
 export const START_TIME = '2027-01-09T08:00:00.000Z';
 export const TOKEN_SECRET = 'a-test-secret-of-at-least-32-characters';
+export const WEBHOOK_SECRETS = { appSecret: 'app-secret', verifyToken: 'verify-token' };
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type HttpClient = ReturnType<typeof supertest.agent>;
@@ -27,6 +29,7 @@ export async function startTestServer({
   let currentTime = new Date(START_TIME);
   const logLines: string[] = [];
   const sentSms: SmsMessage[] = [];
+  const sentReplies: { address: WhatsAppAddress; text: string }[] = [];
   const mediaDirectory = await createTemporaryDirectory();
   const logger = createLogger('debug', { write: (line) => logLines.push(line) });
   const database = createDatabase({ url: databaseUrl, poolSize: 4 }, logger);
@@ -42,6 +45,12 @@ export async function startTestServer({
     smsGateway: { sendSms: (message) => Promise.resolve(void sentSms.push(message)) },
     mediaStorage: await openDiskStorage(mediaDirectory),
     google: null,
+    whatsApp: {
+      ...WEBHOOK_SECRETS,
+      client: {
+        sendText: (address, text) => Promise.resolve(void sentReplies.push({ address, text })),
+      },
+    },
     ...overrides,
   };
   const url = await startHttpServer(createApp(dependencies));
@@ -54,6 +63,7 @@ export async function startTestServer({
     mediaDirectory,
     logLines,
     sentSms,
+    sentReplies,
     advanceClock: (seconds: number) => {
       currentTime = addSeconds(currentTime, seconds);
     },
