@@ -15,9 +15,17 @@ function requireContentType(contentTypes: string[], parser: RequestHandler): Req
   };
 }
 
+/** `express.json` reads no bytes as `{}`, which would acknowledge a backup whose body was lost. */
+function assertNotEmpty(_request: unknown, _response: unknown, rawBody: Buffer) {
+  if (rawBody.length === 0) throw new Error('The body is empty');
+}
+
 /** `limitBytes` applies after decompression, which stops as soon as it is exceeded. */
 export function parseJsonBody(limitBytes = MAX_JSON_BODY_BYTES): RequestHandler {
-  return requireContentType(['application/json'], express.json({ limit: limitBytes }));
+  return requireContentType(
+    ['application/json'],
+    express.json({ limit: limitBytes, verify: assertNotEmpty }),
+  );
 }
 
 export function parseRawBody(contentTypes: string[], limitBytes: number): RequestHandler {
