@@ -1,10 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { escapeIdentifier } from 'pg';
-import { applyMigrations, runWithClient } from '../src/database/migrations.js';
+import { runWithClient } from '../src/database/migrations.js';
 
 const MAINTENANCE_DATABASE = 'postgres';
 
-export function replaceDatabaseName(databaseUrl: string, name: string): string {
+function replaceDatabaseName(databaseUrl: string, name: string): string {
   const url = new URL(databaseUrl);
   url.pathname = `/${name}`;
   return url.href;
@@ -14,15 +14,13 @@ function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1)) || MAINTENANCE_DATABASE;
 }
 
-/** Creates the database if it is missing, and migrates it. */
-export async function prepareDatabase(databaseUrl: string) {
+export async function createDatabaseIfMissing(databaseUrl: string) {
   const name = getDatabaseName(databaseUrl);
   await runWithClient(replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE), async (client) => {
     await client.query('select pg_advisory_lock(hashtext($1))', [name]);
     const { rowCount } = await client.query('select from pg_database where datname = $1', [name]);
     if (rowCount === 0) await client.query(`create database ${escapeIdentifier(name)}`);
   });
-  await applyMigrations(databaseUrl);
 }
 
 export async function dropDatabase(databaseUrl: string) {
@@ -32,7 +30,7 @@ export async function dropDatabase(databaseUrl: string) {
   );
 }
 
-/** Creates a uniquely named, migrated database on the server that `databaseUrl` points to. */
+/** Creates a uniquely named, empty database on the server that `databaseUrl` points to. */
 export async function createTemporaryDatabase(
   databaseUrl: string,
   purpose: string,
@@ -41,6 +39,6 @@ export async function createTemporaryDatabase(
     databaseUrl,
     `jarabook_${purpose}_${randomBytes(6).toString('hex')}`,
   );
-  await prepareDatabase(temporaryUrl);
+  await createDatabaseIfMissing(temporaryUrl);
   return temporaryUrl;
 }

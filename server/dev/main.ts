@@ -1,12 +1,13 @@
 import express from 'express';
 import { createApp } from '../src/app.js';
 import { loadCommonConfig } from '../src/config.js';
+import { applyMigrations } from '../src/database/migrations.js';
 import { createCommonDependencies, type Dependencies } from '../src/dependencies.js';
 import { handleError } from '../src/middleware/handleError.js';
 import { runServer } from '../src/server.js';
 import { runEntryPoint } from '../src/startup.js';
 import { allowWebPreview } from './allowWebPreview.js';
-import { prepareDatabase } from './databases.js';
+import { createDatabaseIfMissing } from './databases.js';
 import { createDemoBotLinkRouter } from './demoBotLink.js';
 import { loadDevelopmentEnvironment } from './environment.js';
 import { createGoogleStandIn } from './googleStandIn.js';
@@ -16,7 +17,8 @@ import { createWhatsAppStandIn } from './whatsAppStandIn.js';
 await runEntryPoint(async () => {
   loadDevelopmentEnvironment();
   const config = loadCommonConfig(process.env);
-  await prepareDatabase(config.database.url);
+  await createDatabaseIfMissing(config.database.url);
+  await applyMigrations(config.database.url);
 
   const sms = createSmsStandIn();
   const google = await createGoogleStandIn();

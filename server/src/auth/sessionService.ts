@@ -11,9 +11,11 @@ import { insertSession, rotateRefreshToken } from './sessionQueries.js';
 /** Counted from the last refresh. */
 const SESSION_LIFETIME_SECONDS = 180 * SECONDS_PER_DAY;
 
+type SessionDependencies = Pick<Dependencies, 'database' | 'tokenSecret' | 'getCurrentTime'>;
+
 /** Signs in the owner of a verified identity, creating the account on first use. */
 export async function startSession(
-  { database, tokenSecret, getCurrentTime }: Dependencies,
+  { database, tokenSecret, getCurrentTime }: SessionDependencies,
   identity: Identity,
 ): Promise<AuthTokens> {
   const now = getCurrentTime();
@@ -34,7 +36,7 @@ export async function startSession(
  * random one, a delayed first request would invalidate the token that its retry had returned.
  */
 export async function refreshSession(
-  { database, tokenSecret, getCurrentTime }: Dependencies,
+  { database, tokenSecret, getCurrentTime }: SessionDependencies,
   presentedToken: string,
 ): Promise<AuthTokens> {
   const now = getCurrentTime();

@@ -10,7 +10,7 @@ import { rateLimits } from './tables.js';
  * Requests (`points`) per `duration` seconds. They are generous because a mobile carrier puts
  * thousands of phones behind one address.
  */
-export const ADDRESS_LIMITS = {
+const ADDRESS_LIMITS = {
   sms: { points: 600, duration: 600 },
   signIn: { points: 3000, duration: 600 },
   botLink: { points: 30, duration: 60 },
