@@ -1,7 +1,7 @@
 import { createRemoteJWKSet, decodeJwt, UnsecuredJWT } from 'jose';
 import { describe, expect, it } from 'vitest';
 import { expectError } from './helpers/expectError.js';
-import { startGoogleIssuer } from './helpers/googleIssuer.js';
+import { generateSigningKey, startGoogleIssuer } from './helpers/googleIssuer.js';
 import { startHttpServer } from './helpers/resources.js';
 import { startTestServer, type TestServer } from './helpers/testServer.js';
 
@@ -63,7 +63,7 @@ describe('POST /auth/google', () => {
 
   it('refuses a token signed with another key', async () => {
     const { server } = await startWithGoogle();
-    const otherIssuer = await startGoogleIssuer();
+    const otherIssuer = await startGoogleIssuer(await generateSigningKey());
 
     expectError(
       await postIdToken(server, await otherIssuer.issueIdToken()),

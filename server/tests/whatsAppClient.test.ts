@@ -14,11 +14,9 @@ async function startCloudApi(accessToken = ACCESS_TOKEN, phoneNumberId = '106540
     express.json(),
     (request, response) => {
       if (request.get('Authorization') !== `Bearer ${ACCESS_TOKEN}`) {
-        response
-          .status(401)
-          .json({
-            error: { message: 'Invalid OAuth access token', type: 'OAuthException', code: 190 },
-          });
+        response.status(401).json({
+          error: { message: 'Invalid OAuth access token', type: 'OAuthException', code: 190 },
+        });
         return;
       }
       receivedBodies.push(request.body);

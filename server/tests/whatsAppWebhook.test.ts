@@ -12,13 +12,11 @@ import { expectError } from './helpers/expectError.js';
 import { startTestServer, WEBHOOK_SECRETS, type TestServer } from './helpers/testServer.js';
 
 function requestHandshake(server: TestServer, verifyToken = WEBHOOK_SECRETS.verifyToken) {
-  return server.http
-    .get('/bot/webhook')
-    .query({
-      'hub.mode': 'subscribe',
-      'hub.verify_token': verifyToken,
-      'hub.challenge': '1158201444',
-    });
+  return server.http.get('/bot/webhook').query({
+    'hub.mode': 'subscribe',
+    'hub.verify_token': verifyToken,
+    'hub.challenge': '1158201444',
+  });
 }
 
 describe('the webhook handshake', () => {

@@ -14,13 +14,12 @@ export function buildMessage(server: TestServer, text: string, from = SENDER) {
   return buildTextMessage(from, text, server.dependencies.getCurrentTime());
 }
 
+export function postEntries(server: TestServer, ...values: object[]) {
+  return postSignedWebhook(server.url, WEBHOOK_SECRETS.appSecret, buildWebhookPayload(...values));
+}
+
 export async function deliverEntries(server: TestServer, ...values: object[]) {
-  const response = await postSignedWebhook(
-    server.url,
-    WEBHOOK_SECRETS.appSecret,
-    buildWebhookPayload(...values),
-  );
-  expect(response.status).toBe(200);
+  expect((await postEntries(server, ...values)).status).toBe(200);
 }
 
 /** Returns the bot's reply. */

@@ -1,8 +1,8 @@
-import type { Client, Pool } from 'pg';
+import type { Pool } from 'pg';
 import type { Database } from '../../src/database/connection.js';
 
-export async function listTableNames(client: Client | Pool): Promise<string[]> {
-  const { rows } = await client.query<{ tablename: string }>(
+export async function listTableNames(pool: Pool): Promise<string[]> {
+  const { rows } = await pool.query<{ tablename: string }>(
     "select tablename from pg_tables where schemaname = 'public' order by 1",
   );
   return rows.map(({ tablename }) => tablename);

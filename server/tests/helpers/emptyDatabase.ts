@@ -1,10 +1,12 @@
-import { beforeEach, inject } from 'vitest';
-import { runWithClient } from '../../src/database/migrations.js';
+import { Pool } from 'pg';
+import { afterAll, beforeEach, inject } from 'vitest';
 import { listTableNames } from './dumpDatabase.js';
 
-beforeEach(() =>
-  runWithClient(inject('databaseUrl'), async (client) => {
-    const tableNames = await listTableNames(client);
-    await client.query(tableNames.map((name) => `delete from ${name};`).join(''));
-  }),
-);
+const pool = new Pool({ connectionString: inject('databaseUrl') });
+
+beforeEach(async () => {
+  const tableNames = await listTableNames(pool);
+  await pool.query(tableNames.map((name) => `delete from ${name};`).join(''));
+});
+
+afterAll(() => pool.end());

@@ -1,5 +1,5 @@
 import { createRemoteJWKSet } from 'jose';
-import { OAuth2Issuer, OAuth2Service } from 'oauth2-mock-server';
+import { JWKStore, OAuth2Issuer, OAuth2Service } from 'oauth2-mock-server';
 import { GOOGLE_ISSUER } from '../../src/auth/google.js';
 import { startHttpServer } from './resources.js';
 import { START_TIME } from './testServer.js';
@@ -7,11 +7,17 @@ import { START_TIME } from './testServer.js';
 const CLIENT_ID = 'android-client';
 const ISSUED_AT_SECONDS = Date.parse(START_TIME) / 1000;
 
+export function generateSigningKey() {
+  return new JWKStore().generate('RS256', { kid: 'signing-key' });
+}
+
+const defaultSigningKey = await generateSigningKey();
+
 /** Starts oauth2-mock-server in the role of Google. Its tokens last an hour from `START_TIME`. */
-export async function startGoogleIssuer() {
+export async function startGoogleIssuer(signingKey = defaultSigningKey) {
   const issuer = new OAuth2Issuer();
   issuer.url = GOOGLE_ISSUER;
-  await issuer.keys.generate('RS256', { kid: 'signing-key' });
+  await issuer.keys.add({ ...signingKey });
   const url = await startHttpServer(new OAuth2Service(issuer).requestHandler);
 
   const defaultClaims = {

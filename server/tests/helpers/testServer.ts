@@ -1,5 +1,6 @@
 import supertest from 'supertest';
 import { inject, onTestFinished } from 'vitest';
+import { MINIMAL_PRODUCTION_ENVIRONMENT } from '../../dev/serverProcess.js';
 import { createApp } from '../../src/app.js';
 import { createDatabase } from '../../src/database/connection.js';
 import type { Dependencies } from '../../src/dependencies.js';
@@ -11,7 +12,6 @@ import type { WhatsAppAddress } from '../../src/whatsapp/client.js';
 import { createTemporaryDirectory, startHttpServer } from './resources.js';
 
 export const START_TIME = '2027-01-09T08:00:00.000Z';
-export const TOKEN_SECRET = 'a-test-secret-of-at-least-32-characters';
 export const WEBHOOK_SECRETS = { appSecret: 'app-secret', verifyToken: 'verify-token' };
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -39,7 +39,7 @@ export async function startTestServer({
     database,
     logger,
     getCurrentTime: () => currentTime,
-    tokenSecret: TOKEN_SECRET,
+    tokenSecret: MINIMAL_PRODUCTION_ENVIRONMENT.TOKEN_SECRET,
     trustProxyHops: 0,
     smsCountries: ['NG'],
     smsGateway: { sendSms: (message) => Promise.resolve(void sentSms.push(message)) },
