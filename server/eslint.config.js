@@ -16,6 +16,7 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/switch-exhaustiveness-check': 'error',
+      curly: ['error', 'multi-line'],
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },

@@ -41,8 +41,9 @@ export function createWhatsAppStandIn() {
     const { from, text } = parseInput(messageSchema, request.body);
     const payload = buildWebhookPayload({ messages: [buildTextMessage(from, text, new Date())] });
     const { ok, status } = await postSignedWebhook(getOwnUrl(request.socket), APP_SECRET, payload);
-    if (!ok)
+    if (!ok) {
       throw new ApiError('service_unavailable', `The webhook answered with HTTP status ${status}`);
+    }
     response.json({ reply: listReplies(from).at(-1) });
   });
 

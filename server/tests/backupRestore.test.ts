@@ -1,4 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { measureFirstBackup, measureRestore } from '../benchmarks/fullLedger.js';
+import { createLedgerGenerator } from '../benchmarks/ledger.js';
 import { OTHER_PHONE, signIn, startSignedIn } from './helpers/accounts.js';
 import { expectError } from './helpers/expectError.js';
 import {
@@ -96,6 +98,15 @@ describe('GET /backup/records', () => {
     const response = await client.get('/backup/records').set('Accept-Encoding', 'gzip');
 
     expect(response.get('Content-Encoding')).toBe('gzip');
+  });
+
+  it('sends at most 75 bytes a record', async () => {
+    const { server, accessToken } = await startSignedIn();
+    await measureFirstBackup(server.url, accessToken, createLedgerGenerator(1), 3000);
+
+    const { bytesPerRecord } = await measureRestore(server.url, accessToken);
+
+    expect(bytesPerRecord).toBeLessThanOrEqual(75);
   });
 
   it.each([

@@ -88,6 +88,17 @@ describe('POST /backup/records', () => {
     expect((await restoreAll(client)).transactions[0]?.description).toBe('rice \ufffd');
   });
 
+  it.each([
+    ['2025-03-02T10:00:00Z', '2025-03-02T10:00:00.000Z'],
+    ['9999-12-31T23:59:59.999999Z', '9999-12-31T23:59:59.999Z'],
+  ])('stores the instant %s as %s', async (occurredAt, expectedInstant) => {
+    const { client } = await startSignedIn();
+
+    await uploadPage(client, { transactions: [buildTransaction({ occurredAt })] });
+
+    expect((await restoreAll(client)).transactions[0]?.occurredAt).toBe(expectedInstant);
+  });
+
   it('stores an omitted nullable field as null', async () => {
     const { client } = await startSignedIn();
     const customer = buildCustomer();

@@ -47,8 +47,9 @@ export async function refreshSession(
     expiresAt: addSeconds(now, SESSION_LIFETIME_SECONDS),
   };
   const session = await rotateRefreshToken(database, rotation, now);
-  if (!session)
+  if (!session) {
     throw new ApiError('invalid_refresh_token', 'refreshToken is unknown, superseded or expired');
+  }
 
   const accessToken = await signAccessToken(session, tokenSecret, now);
   return { userId: session.userId, accessToken, refreshToken };

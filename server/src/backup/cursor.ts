@@ -16,8 +16,9 @@ export function encodeCursor({ collection, id }: Cursor): string {
 
 export function decodeCursor(encodedCursor: string): Cursor {
   const result = cursorPartsSchema.safeParse(encodedCursor.split('.'));
-  if (!result.success)
+  if (!result.success) {
     throw new ApiError('invalid_cursor', 'cursor must be the nextCursor of a page');
+  }
   const [collection, id] = result.data;
   return { collection, id };
 }

@@ -26,10 +26,11 @@ const storableYearCheck = z.refine<string>(
   'year must be 0001 or later',
 );
 
+/** Truncated to milliseconds, since PostgreSQL would round. */
 const instantSchema = z.iso
-  .datetime({ abort: true })
+  .datetime()
   .check(storableYearCheck)
-  .overwrite((instant) => new Date(instant).toISOString());
+  .overwrite((instant) => instant.replace(/(\.\d{3})\d+/, '$1'));
 
 const phoneSchema = createTextSchema(32).nullish();
 

@@ -38,8 +38,9 @@ async function addDebt(
   { transaction, senderId, sentAt, replies }: CommandContext,
   debt: DebtDetails,
 ): Promise<string> {
-  if ((await countDebts(transaction, senderId)) >= MAX_PENDING_DEBTS)
+  if ((await countDebts(transaction, senderId)) >= MAX_PENDING_DEBTS) {
     return replies.tooManyDebts(MAX_PENDING_DEBTS);
+  }
   await insertDebt(transaction, { ...debt, senderId, externalId: randomUUID(), createdAt: sentAt });
   return formatSavedDebt(replies, debt);
 }

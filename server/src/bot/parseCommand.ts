@@ -41,8 +41,9 @@ export function parseCommand(messageText: string): Command {
   const text = normalizeText(messageText);
   const [keyword, argument] = extractKeywords(text);
 
-  if ((keyword === 'link' || keyword === 'undo') && argument === undefined)
+  if ((keyword === 'link' || keyword === 'undo') && argument === undefined) {
     return { kind: keyword };
+  }
   // `undo Ada 3000` would otherwise add a debt for the customer "undo Ada".
   if (keyword === 'undo') return { kind: 'help' };
   if (keyword === 'language') {

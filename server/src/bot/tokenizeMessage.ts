@@ -46,8 +46,9 @@ function classifyWord(text: string): Token {
   const word = trimPunctuation(text);
   if (INVALID_PHONE_PATTERN.test(word)) return { kind: 'invalidPhone', text };
   const amountKobo = parseAmountKobo(word);
-  if (amountKobo !== null && amountKobo >= MIN_BOT_AMOUNT_KOBO)
+  if (amountKobo !== null && amountKobo >= MIN_BOT_AMOUNT_KOBO) {
     return { kind: 'amount', text, amountKobo };
+  }
   return { kind: /^[₦#]?\d/.test(word) ? 'quantity' : 'word', text };
 }
 

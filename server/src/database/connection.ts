@@ -22,6 +22,8 @@ export function createDatabase({ url, poolSize }: DatabaseConfig, logger: Logger
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
+    // Releases the row locks of an instance that vanished without closing its connections.
+    idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
     keepAlive: true,
   });
   // An `error` event without a listener ends the process. The pool listens only to its idle
@@ -52,7 +54,8 @@ export async function runTransaction<T>(
 
 export function getOnlyRow<Row>(rows: Row[]): Row {
   const [row] = rows;
-  if (row === undefined || rows.length > 1)
+  if (row === undefined || rows.length > 1) {
     throw new Error(`Expected 1 row, received ${rows.length}`);
+  }
   return row;
 }

@@ -53,7 +53,8 @@ export async function readVoiceFile(
   const content = isOwner
     ? await mediaStorage.readFile(remoteKey).catch(throwStorageUnavailable)
     : null;
-  if (!content)
+  if (!content) {
     throw new ApiError('media_not_found', 'The account has no file with this remoteKey');
+  }
   return content;
 }

@@ -34,7 +34,8 @@ export const handleError: ErrorRequestHandler = (error: unknown, _request, respo
   const { status, body } = apiError;
   response.locals.errorCode = body.code;
   if (status >= 500) response.err = apiError;
-  if (body.retryAfterSeconds !== undefined)
+  if (body.retryAfterSeconds !== undefined) {
     response.set('Retry-After', String(body.retryAfterSeconds));
+  }
   response.status(status).json(body);
 };

@@ -34,7 +34,8 @@ export function parseRawBody(contentTypes: string[], limitBytes: number): Reques
 
 /** Returns the bytes that `parseRawBody` read. */
 export function getRawBody({ body }: { body: unknown }): Buffer {
-  if (!Buffer.isBuffer(body) || body.length === 0)
+  if (!Buffer.isBuffer(body) || body.length === 0) {
     throw new ApiError('invalid_request', 'The body is empty');
+  }
   return body;
 }

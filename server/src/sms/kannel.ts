@@ -27,13 +27,15 @@ export function createKannelGateway({ url, username, password, sender }: KannelC
       };
       // The URL holds the password and the text, so no error message includes it.
       const requestUrl = new URL(url);
-      for (const [name, value] of Object.entries(parameters))
+      for (const [name, value] of Object.entries(parameters)) {
         requestUrl.searchParams.set(name, value);
+      }
 
       const response = await fetch(requestUrl, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
       await response.body?.cancel();
-      if (response.status !== 202)
+      if (response.status !== 202) {
         throw new Error(`Kannel answered with HTTP status ${response.status}`);
+      }
     },
   };
 }

@@ -19,8 +19,9 @@ describe(`arbitrary messages to the bot (seed ${FAULT_SEED})`, FAULT_TEST_OPTION
     const server = await startTestServer();
     const { client } = await linkBot(server);
 
-    for (const words of sampleValues(fc.array(wordArbitrary), 60))
+    for (const words of sampleValues(fc.array(wordArbitrary), 60)) {
       await sendMessage(server, words.join(' '));
+    }
 
     const debts = (await client.get('/bot/debts')).body as BotDebt[];
     expect(debts).not.toEqual([]);

@@ -71,12 +71,14 @@ export function listInvalidValues(reference: JsonSchema): fc.Arbitrary<unknown>[
     fc.oneof(...wrongTypes.map(([, values]) => values)),
     ...listInvalidObjects(schema),
   ];
-  if (schema.enum ?? schema.format ?? schema.pattern)
+  if (schema.enum ?? schema.format ?? schema.pattern) {
     arbitraries.push(arbitraryText.map((text) => `${text} ?`));
+  }
   if (schema.maxLength) arbitraries.push(fc.constant('ọ'.repeat(schema.maxLength + 1)));
   if (schema.minimum !== undefined) arbitraries.push(fc.constantFrom(schema.minimum - 1, -1e300));
   if (schema.maximum !== undefined) arbitraries.push(fc.constantFrom(schema.maximum + 1, 1e300));
-  for (const items of listInvalidValues(schema.items ?? {}))
+  for (const items of listInvalidValues(schema.items ?? {})) {
     arbitraries.push(items.map((item) => [item]));
+  }
   return arbitraries;
 }

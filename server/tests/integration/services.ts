@@ -5,8 +5,9 @@ import { loadProductionConfig } from '../../src/config.js';
 import type { S3Config } from '../../src/media/s3Storage.js';
 
 const smscLogPath = process.env.FAKESMSC_LOG ?? '';
-if (!smscLogPath)
+if (!smscLogPath) {
   throw new Error('FAKESMSC_LOG is not set. Run these tests through .ci/server-integration.');
+}
 
 export const config = loadProductionConfig({ ...process.env, DATABASE_URL: inject('databaseUrl') });
 
