@@ -8,7 +8,8 @@ const MAX_PHONE_WORDS = 5;
 const PHONE_PATTERN = /^(\(?(\+|0[1-9]|234)[\d ().-]{8,}|\d{3}[ -]?\d{3}[ -]?\d{4})$/;
 /** No amount starts with `+` or `0`, so such a word is a mistyped phone number. */
 const INVALID_PHONE_PATTERN = /^(\+\d|0[789])[\d-]{2,}$/;
-const EDGE_PUNCTUATION = /^[\s,;:=.!?\p{Pd}]+|[\s,;:=.!?\p{Pd}]+$/gu;
+/** From the first to the last character that is not a space or separating punctuation. */
+const CONTENT_PATTERN = /[^ ,;:=/.!?\p{Pd}](.*[^ ,;:=/.!?\p{Pd}])?/u;
 
 export type Token = { text: string } & (
   | { kind: 'word' | 'quantity' | 'invalidPhone' }
@@ -21,6 +22,8 @@ function splitWords(text: string): string[] {
   return text
     .replace(/([\p{L}\p{M}][,:=-])([₦#n]?\d)/giu, '$1 $2') // Ada:3000
     .replace(/(\dk?,)(\p{L}|\+|0\d{9})/giu, '$1 $2') // 3000,rice
+    .replace(/(\d,?\d{3})(\p{L}{3})/gu, '$1 $2') // 3000rice
+    .replace(/(\d)k(\d)\b/gi, '$1.$2k') // 2k5
     .replace(/ (₦|#|ngn|n) (\d)/gi, ' $1$2') // N 3000
     .replace(/ [₦#n]?[1-9]\d{0,2}(,? 000)+\b/gi, (amount) => ` ${amount.replace(/[, ]/g, '')}`) // 50 000
     .replace(/(\d) (k|thousand|million)(?![\p{L}\p{M}])/giu, '$1$2') // 3 k
@@ -29,7 +32,7 @@ function splitWords(text: string): string[] {
 }
 
 export function trimPunctuation(text: string): string {
-  return text.replace(EDGE_PUNCTUATION, '');
+  return CONTENT_PATTERN.exec(text)?.[0] ?? '';
 }
 
 /** Reads the phone number that starts at the first of `words`. */
@@ -45,7 +48,7 @@ function readPhone(words: string[]): { phone: string; wordCount: number } | null
 function classifyWord(text: string): Token {
   const word = trimPunctuation(text);
   if (INVALID_PHONE_PATTERN.test(word)) return { kind: 'invalidPhone', text };
-  const amountKobo = parseAmountKobo(word);
+  const amountKobo = parseAmountKobo(word.replace(/^\((.*)\)$/, '$1'));
   if (amountKobo !== null && amountKobo >= MIN_BOT_AMOUNT_KOBO) {
     return { kind: 'amount', text, amountKobo };
   }
