@@ -1,0 +1,29 @@
+import type { AppStateSource } from './appState';
+import type { BackButton } from './backButton';
+import type { DatePicker } from './datePicker';
+import type { Haptics } from './haptics';
+import type { SqlConnection } from './sqlConnection';
+
+export interface KeyValueStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+/** Everything that the app needs from outside. An entry point builds it and hands it to `App`. */
+export interface AppDependencies {
+  openSqlConnection: () => Promise<SqlConnection>;
+  keyValueStorage: KeyValueStorage;
+  /** Milliseconds since the Unix epoch, by the phone's clock. */
+  getCurrentTime: () => number;
+  /** Returns a random UUID. */
+  generateId: () => string;
+  /** The phone's preferred languages, in order, as ISO 639 codes. */
+  getLanguageCodes: () => string[];
+  readClipboardText: () => Promise<string>;
+  hideSplashScreen: () => void;
+  appState: AppStateSource;
+  backButton: BackButton;
+  datePicker: DatePicker;
+  haptics: Haptics;
+}

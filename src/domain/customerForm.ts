@@ -1,0 +1,11 @@
+import { z } from 'zod';
+
+import { customerNameSchema, optionalPhoneSchema } from './validation';
+
+export const customerFormSchema = z.object({
+  name: customerNameSchema,
+  phone: optionalPhoneSchema,
+});
+
+export type CustomerFormValues = z.input<typeof customerFormSchema>;
+export type CustomerDetails = z.output<typeof customerFormSchema>;

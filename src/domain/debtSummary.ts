@@ -1,0 +1,20 @@
+import { isOverdue, type DebtState } from './overdue';
+
+export interface DebtSummary {
+  debtorCount: number;
+  overdueCount: number;
+  totalOwedKobo: number;
+}
+
+/** `debtors` are the customers with a positive balance; what the merchant owes is not netted. */
+export function summarizeDebts(
+  debtors: DebtState[],
+  debtAlertDays: number,
+  now: number,
+): DebtSummary {
+  return {
+    debtorCount: debtors.length,
+    overdueCount: debtors.filter((debtor) => isOverdue(debtor, debtAlertDays, now)).length,
+    totalOwedKobo: debtors.reduce((totalKobo, debtor) => totalKobo + debtor.balance, 0),
+  };
+}

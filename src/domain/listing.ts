@@ -1,0 +1,54 @@
+import type { DateRange } from './dates';
+import type { ExpenseCategory, Transaction, TransactionType } from './records';
+
+/** An omitted or null property does not restrict the rows. */
+export interface TransactionFilter {
+  type?: TransactionType | null;
+  category?: ExpenseCategory | null;
+  range?: DateRange | null;
+  /** Matches the description or the customer's name. */
+  search?: string;
+}
+
+/** The sort key of a row in ledger order. */
+export interface TransactionCursor extends Pick<Transaction, 'occurredAt' | 'createdAt' | 'id'> {
+  tieRank: number;
+}
+
+export interface PageRequest {
+  /** The last row of the previous page, or null for the first page. */
+  cursor: TransactionCursor | null;
+  limit: number;
+}
+
+export interface Page<Row> {
+  rows: Row[];
+  /** Null on the last page. */
+  nextCursor: Row | null;
+}
+
+export type ListedTransaction = Transaction & TransactionCursor;
+
+export interface CustomerLedgerRow extends ListedTransaction {
+  /** The customer's balance in kobo after this row. */
+  runningBalance: number;
+}
+
+export interface Totals {
+  rowCount: number;
+  inKobo: number;
+  outKobo: number;
+  netKobo: number;
+}
+
+export interface FrequentItem {
+  description: string;
+  category: ExpenseCategory | null;
+  unitPriceKobo: number;
+}
+
+export const PAGE_SIZE = 50;
+
+export function createPage<Row>(rows: Row[], limit: number): Page<Row> {
+  return { rows, nextCursor: rows[limit - 1] ?? null };
+}
