@@ -1,0 +1,14 @@
+export { default as common } from './common.json';
+export { default as credit } from './credit.json';
+export { default as customers } from './customers.json';
+export { default as dates } from './dates.json';
+export { default as entry } from './entry.json';
+export { default as errors } from './errors.json';
+export { default as history } from './history.json';
+export { default as home } from './home.json';
+export { default as language } from './language.json';
+export { default as ledger } from './ledger.json';
+export { default as settings } from './settings.json';
+export { default as settlement } from './settlement.json';
+export { default as tabs } from './tabs.json';
+export { default as transaction } from './transaction.json';

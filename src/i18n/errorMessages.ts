@@ -1,0 +1,33 @@
+import type { TFunction } from 'i18next';
+
+import { isLedgerErrorCode, LedgerError } from '../domain/errors';
+import { formatNaira, MAX_AMOUNT_KOBO, MIN_AMOUNT_KOBO } from '../domain/money';
+import {
+  MAX_DESCRIPTION_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_PAYMENT_INSTRUCTIONS_LENGTH,
+  MAX_QUANTITY,
+} from '../domain/validation';
+
+const LIMITS = {
+  minAmount: formatNaira(MIN_AMOUNT_KOBO),
+  maxAmount: formatNaira(MAX_AMOUNT_KOBO),
+  maxNameLength: MAX_NAME_LENGTH,
+  maxDescriptionLength: MAX_DESCRIPTION_LENGTH,
+  maxPaymentInstructionsLength: MAX_PAYMENT_INSTRUCTIONS_LENGTH,
+  maxQuantity: MAX_QUANTITY,
+};
+
+function translateErrorCode(t: TFunction, code: string | undefined): string {
+  return isLedgerErrorCode(code) ? t(`errors.${code}`, LIMITS) : t('errors.unexpected');
+}
+
+/** Translates a form field's error, whose message is a LedgerErrorCode. */
+export function translateFieldError(t: TFunction, error: { message?: string } | undefined) {
+  return error && translateErrorCode(t, error.message);
+}
+
+/** Translates a thrown value. The error's own message is never shown. */
+export function translateError(t: TFunction, error: unknown): string {
+  return translateErrorCode(t, error instanceof LedgerError ? error.code : undefined);
+}
