@@ -1,0 +1,24 @@
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { ListRow } from './ListRow';
+import type { Tone } from '../../theme/tokens';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  subtitle?: string;
+  tone?: Tone;
+  /** Omitted inside a `Select`, which handles the press. */
+  onPress?: () => void;
+}
+
+export function MenuRow({ icon, tone, ...rowProps }: Props) {
+  return (
+    <ListRow
+      {...rowProps}
+      titleColor={tone === 'negative' ? tone : 'primary'}
+      leading={<IconTile icon={icon} tone={tone} />}
+      trailing={<Icon name="chevron-forward" color="hint" size={16} />}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { Pressable, View } from 'react-native';
+
+import { AppText } from './AppText';
+import type { OptionsProps } from './options';
+
+/** For a screen's header. */
+export function SegmentedControl<Value>({ options, value, onChange }: OptionsProps<Value>) {
+  return (
+    <View role="radiogroup" className="flex-row rounded-field bg-black/20 px-[3px]">
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            hitSlop={{ top: 4, bottom: 4 }}
+            onPress={() => onChange(option.value)}
+            className="min-h-10 flex-1 items-center justify-center px-0.5 py-[3px] active:opacity-70"
+          >
+            {isSelected && (
+              <View className="absolute inset-x-0 inset-y-[3px] rounded-[9px] bg-surface" />
+            )}
+            <AppText
+              variant="caption"
+              weight="semibold"
+              color={isSelected ? 'primary' : 'inverse'}
+              maxFontSizeMultiplier={1.1}
+              className="text-center"
+            >
+              {option.label}
+            </AppText>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

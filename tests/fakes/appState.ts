@@ -1,0 +1,12 @@
+export function createFakeAppState() {
+  const listeners = new Set<(state) => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emitState(state) {
+      for (const listener of [...listeners]) listener(state);
+    },
+  };
+}
