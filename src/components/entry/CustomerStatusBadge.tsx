@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { CustomerChoice } from '../../domain/drafts';
+import type { Customer } from '../../domain/records';
+import { useFormatters } from '../../hooks/useFormatters';
+import { Badge } from '../ui/Badge';
+
+interface Props {
+  choice: CustomerChoice;
+  /** The customers who have the chosen name. */
+  namesakes: Customer[];
+}
+
+/** Says whom the sale will be saved for: a new customer, or one who already owes. */
+export function CustomerStatusBadge({ choice, namesakes }: Props) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const matches = namesakes.filter(
+    ({ id }) => choice.kind === 'typed' || (choice.kind === 'existing' && choice.id === id),
+  );
+  if (choice.name.trim() === '' || matches.length > 1) return null;
+
+  function renderBadge(customer: Customer | undefined) {
+    if (!customer) return <Badge tone="brand" label={t('entry.newCustomer')} />;
+    if (customer.balance === 0) return <Badge tone="positive" label={t('customers.settled')} />;
+    const amount = formatAmount(Math.abs(customer.balance));
+    return customer.balance > 0 ? (
+      <Badge tone="warning" label={t('entry.alreadyOwes', { amount })} />
+    ) : (
+      <Badge tone="brand" label={t('customers.youOweAmount', { amount })} />
+    );
+  }
+  return <View className="max-w-[55%] py-1">{renderBadge(matches[0])}</View>;
+}

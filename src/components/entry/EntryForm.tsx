@@ -1,0 +1,52 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+
+import { CategorySelect } from './CategorySelect';
+import { CreditTermsChips } from './CreditTermsChips';
+import { CustomerField } from './CustomerField';
+import { EntryHeader } from './EntryHeader';
+import { EntrySaveButton } from './EntrySaveButton';
+import { ItemChips } from './ItemChips';
+import { ItemFields } from './ItemFields';
+import type { EntryDraft } from '../../domain/drafts';
+import { entryFormSchema, type EntryFormValues } from '../../domain/entryForm';
+import { useFormSubmit, type SaveValues } from '../../hooks/useFormSubmit';
+import { AmountFormLayout } from '../amount/AmountFormLayout';
+import { OccurredAtChips } from '../amount/OccurredAtChips';
+import { PaymentMethodChips } from '../amount/PaymentMethodChips';
+import { KIND_APPEARANCES } from '../transactions/kindAppearances';
+import { ChipRow } from '../ui/ChipRow';
+
+interface Props {
+  mode: 'new' | 'edit';
+  defaultValues: EntryFormValues;
+  onSave: SaveValues<EntryDraft>;
+}
+
+export function EntryForm({ mode, defaultValues, onSave }: Props) {
+  const form = useForm({ defaultValues, resolver: zodResolver(entryFormSchema) });
+  const { submit, isSubmitting } = useFormSubmit(form, onSave, { customer_ambiguous: 'customer' });
+  const type = useWatch({ control: form.control, name: 'type' });
+  const { tone } = KIND_APPEARANCES[type];
+  const isCreditSale = type === 'credit_sale';
+
+  return (
+    <FormProvider {...form}>
+      <AmountFormLayout
+        header={<EntryHeader mode={mode} />}
+        tone={tone}
+        saveButton={<EntrySaveButton tone={tone} isBusy={isSubmitting} onPress={submit} />}
+      >
+        {isCreditSale && <CustomerField />}
+        <ItemChips type={type} />
+        <ItemFields type={type} />
+        <ChipRow>
+          {type === 'expense' && <CategorySelect />}
+          {!isCreditSale && <PaymentMethodChips />}
+          {isCreditSale && mode === 'new' && <CreditTermsChips />}
+          <OccurredAtChips hasTime />
+        </ChipRow>
+      </AmountFormLayout>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,24 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { amountInputSchema, type AmountFormValues } from '../../domain/amountInput';
+import { formatNaira } from '../../domain/money';
+import type { Tone } from '../../theme/tokens';
+import { Button } from '../ui/Button';
+
+interface Props {
+  tone: Tone;
+  isBusy: boolean;
+  onPress: () => void;
+}
+
+export function EntrySaveButton(buttonProps: Props) {
+  const { t } = useTranslation();
+  const amount = useWatch<AmountFormValues, 'amount'>({ name: 'amount' });
+  const amountKobo = amountInputSchema.safeParse(amount).data;
+  const label =
+    amountKobo === undefined
+      ? t('common.save')
+      : t('entry.saveAmount', { amount: formatNaira(amountKobo) });
+  return <Button icon="checkmark" label={label} {...buttonProps} />;
+}

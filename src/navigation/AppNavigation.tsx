@@ -1,0 +1,22 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { RootStack } from './RootStack';
+import { SheetProvider } from '../components/ui/SheetProvider';
+import { useTheme } from '../providers/ThemeProvider';
+
+export function AppNavigation() {
+  const { scheme, colors } = useTheme();
+  const navigationTheme = useMemo(() => {
+    const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [scheme, colors]);
+
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <SheetProvider>
+        <RootStack />
+      </SheetProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CustomerDirectory } from '../../components/customers/CustomerDirectory';
+import { describeDebtors } from '../../components/customers/describeDebtors';
+import { Button } from '../../components/ui/Button';
+import { EmptyView } from '../../components/ui/EmptyView';
+import { HeaderFigure } from '../../components/ui/HeaderFigure';
+import { IconButton } from '../../components/ui/IconButton';
+import { QueryView } from '../../components/ui/QueryView';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SearchField } from '../../components/ui/SearchField';
+import type { Customer } from '../../domain/records';
+import { useCustomers, useDebtSummary } from '../../hooks/customerQueries';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { TabScreenProps } from '../../navigation/routes';
+
+export function CustomersScreen({ navigation, route }: TabScreenProps<'Customers'>) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const [search, setSearch] = useState('');
+  const customersQuery = useCustomers(search);
+  const { data: debts } = useDebtSummary();
+  const isSearching = search.trim() !== '';
+
+  function addCustomer() {
+    navigation.navigate('NewCustomer', { name: search.trim() });
+    setSearch('');
+  }
+
+  function renderCustomers(customers: Customer[]) {
+    return customers.length > 0 ? (
+      <CustomerDirectory
+        customers={customers}
+        filter={route.params?.filter ?? 'all'}
+        onChangeFilter={(filter) => navigation.setParams({ filter })}
+      />
+    ) : (
+      <EmptyView
+        icon={isSearching ? 'search' : 'people'}
+        title={t(isSearching ? 'common.noMatchTitle' : 'customers.emptyTitle')}
+        message={t(isSearching ? 'customers.noMatchMessage' : 'customers.emptyMessage')}
+      >
+        <Button icon="person-add" label={t('customers.addFirst')} onPress={addCustomer} />
+      </EmptyView>
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('customers.title')}
+        actions={
+          <IconButton icon="person-add-outline" label={t('customers.add')} onPress={addCustomer} />
+        }
+      >
+        <HeaderFigure
+          label={describeDebtors(t, debts?.debtorCount)}
+          value={formatAmount(debts?.totalOwedKobo)}
+        />
+        <SearchField label={t('customers.search')} value={search} onChangeText={setSearch} />
+      </ScreenHeader>
+      <QueryView query={customersQuery}>{renderCustomers}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { TransactionFieldsCard } from '../../components/transactions/TransactionFieldsCard';
+import { TransactionSummaryCard } from '../../components/transactions/TransactionSummaryCard';
+import { BottomBar } from '../../components/ui/BottomBar';
+import { Button } from '../../components/ui/Button';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { ScreenQueryView } from '../../components/ui/ScreenQueryView';
+import { ScrollBody } from '../../components/ui/ScrollBody';
+import type { Transaction } from '../../domain/records';
+import { getTransactionKind } from '../../domain/transactionKinds';
+import { useTransaction } from '../../hooks/transactionQueries';
+import { useDeleteTransaction } from '../../hooks/useDeleteTransaction';
+import type { StackScreenProps } from '../../navigation/routes';
+
+export function TransactionDetailScreen({ route }: StackScreenProps<'TransactionDetail'>) {
+  return (
+    <ScreenQueryView query={useTransaction(route.params.transactionId)}>
+      {(transaction) => <TransactionDetail transaction={transaction} />}
+    </ScreenQueryView>
+  );
+}
+
+function TransactionDetail({ transaction }: { transaction: Transaction }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { run: deleteTransaction } = useDeleteTransaction(transaction, navigation.goBack);
+
+  return (
+    <>
+      <ScreenHeader
+        title={t(`ledger.kinds.${getTransactionKind(transaction)}`)}
+        onBack={navigation.goBack}
+      />
+      <ScrollBody>
+        <TransactionSummaryCard transaction={transaction} />
+        <TransactionFieldsCard transaction={transaction} />
+      </ScrollBody>
+      <BottomBar>
+        <Button
+          variant="outline"
+          tone="negative"
+          icon="trash-outline"
+          label={t('common.delete')}
+          onPress={deleteTransaction}
+        />
+        <Button
+          icon="create-outline"
+          label={t('common.edit')}
+          onPress={() => navigation.navigate('EditTransaction', { transactionId: transaction.id })}
+        />
+      </BottomBar>
+    </>
+  );
+}
