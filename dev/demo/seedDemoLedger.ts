@@ -1,0 +1,27 @@
+import { generateDemoTransactions } from './generateDemoTransactions';
+import { CUSTOMERS, SHOP_PROFILE } from './shopData';
+import { upsertBusinessProfile } from '../../src/database/businessProfile';
+import { recomputeAllBalances } from '../../src/database/customerBalances';
+import { upsertCustomer } from '../../src/database/customers';
+import { selectTotals } from '../../src/database/totals';
+import { insertTransaction } from '../../src/database/transactions';
+import type { LedgerContext } from '../../src/services/ledger/context';
+
+/** Fills an empty ledger. A ledger that has records is left as it is. */
+export function seedDemoLedger({ database, getCurrentTime, generateId }: LedgerContext) {
+  return database.write(async (connection) => {
+    const { rowCount } = await selectTotals(connection, {});
+    if (rowCount > 0) return;
+
+    const now = getCurrentTime();
+    const customers = CUSTOMERS.map((customer) => ({ ...customer, id: generateId() }));
+    await upsertBusinessProfile(connection, SHOP_PROFILE, now);
+    for (const customer of customers) {
+      await upsertCustomer(connection, { ...customer, dueDate: null, language: null }, now);
+    }
+    for (const row of generateDemoTransactions(customers, now)) {
+      await insertTransaction(connection, { ...row, id: generateId() }, row.occurredAt);
+    }
+    await recomputeAllBalances(connection, now);
+  });
+}
