@@ -3,8 +3,8 @@ import { Mutex } from 'async-mutex';
 import { applyMigrations } from './applyMigrations';
 import { MIGRATIONS } from './migrations';
 import { runTransaction } from './runTransaction';
-import { translateStorageError } from './storageErrors';
 import type { SqlConnection } from '../device/sqlConnection';
+import { translateStorageError } from '../device/storageErrors';
 
 type Operation<Result> = (connection: SqlConnection) => Promise<Result>;
 

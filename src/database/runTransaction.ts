@@ -1,5 +1,5 @@
-import { translateStorageError } from './storageErrors';
 import type { SqlConnection } from '../device/sqlConnection';
+import { translateStorageError } from '../device/storageErrors';
 
 /** Commits everything that `operation` wrote, or nothing. */
 export async function runTransaction<Result>(

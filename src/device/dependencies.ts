@@ -2,6 +2,10 @@ import type { AppStateSource } from './appState';
 import type { BackButton } from './backButton';
 import type { DatePicker } from './datePicker';
 import type { Haptics } from './haptics';
+import type { Links } from './links';
+import type { Notifications } from './notifications';
+import type { PdfSharing } from './pdf';
+import type { Sharing } from './sharing';
 import type { SqlConnection } from './sqlConnection';
 
 export interface KeyValueStorage {
@@ -26,4 +30,8 @@ export interface AppDependencies {
   backButton: BackButton;
   datePicker: DatePicker;
   haptics: Haptics;
+  links: Links;
+  notifications: Notifications;
+  pdfSharing: PdfSharing;
+  sharing: Sharing;
 }

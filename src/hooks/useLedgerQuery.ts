@@ -32,7 +32,8 @@ export function useLedgerPages<LedgerPage extends Page<unknown>>(
   const { database } = useRuntime();
   const { data, error, refetch, fetchNextPage, hasNextPage } = useInfiniteQuery({
     queryKey: [LEDGER_QUERY_KEY, ...key],
-    queryFn: ({ pageParam }) => database.read((connection) => readPage(connection, pageParam)),
+    queryFn: ({ pageParam }: { pageParam: LedgerPage['nextCursor'] }) =>
+      database.read((connection) => readPage(connection, pageParam)),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,

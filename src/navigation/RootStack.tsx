@@ -6,10 +6,16 @@ import { Tabs } from './Tabs';
 import { useSetting } from '../providers/SettingsProvider';
 import { CustomerDetailScreen } from '../screens/customers/CustomerDetailScreen';
 import { EditCustomerScreen } from '../screens/customers/EditCustomerScreen';
+import { MergeCustomerScreen } from '../screens/customers/MergeCustomerScreen';
 import { NewCustomerScreen } from '../screens/customers/NewCustomerScreen';
+import { OpeningBalancesScreen } from '../screens/customers/OpeningBalancesScreen';
 import { NewEntryScreen } from '../screens/entry/NewEntryScreen';
 import { NewSettlementScreen } from '../screens/entry/NewSettlementScreen';
 import { LanguageScreen } from '../screens/language/LanguageScreen';
+import { ExportScreen } from '../screens/reports/ExportScreen';
+import { NotificationsScreen } from '../screens/settings/NotificationsScreen';
+import { ShopDetailsScreen } from '../screens/settings/ShopDetailsScreen';
+import { DeletedRecordsScreen } from '../screens/transactions/DeletedRecordsScreen';
 import { EditTransactionScreen } from '../screens/transactions/EditTransactionScreen';
 import { TransactionDetailScreen } from '../screens/transactions/TransactionDetailScreen';
 
@@ -35,6 +41,12 @@ export function RootStack() {
           <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
           <Stack.Screen name="NewCustomer" component={NewCustomerScreen} />
           <Stack.Screen name="EditCustomer" component={EditCustomerScreen} />
+          <Stack.Screen name="MergeCustomer" component={MergeCustomerScreen} />
+          <Stack.Screen name="OpeningBalances" component={OpeningBalancesScreen} />
+          <Stack.Screen name="DeletedRecords" component={DeletedRecordsScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="ShopDetails" component={ShopDetailsScreen} />
+          <Stack.Screen name="Notifications" component={NotificationsScreen} />
         </>
       )}
     </Stack.Navigator>

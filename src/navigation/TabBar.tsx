@@ -11,6 +11,7 @@ const TABS = {
   Home: { icon: 'home', labelKey: 'tabs.home' },
   History: { icon: 'receipt', labelKey: 'tabs.history' },
   Customers: { icon: 'people', labelKey: 'tabs.customers' },
+  Reports: { icon: 'bar-chart', labelKey: 'tabs.reports' },
   Settings: { icon: 'settings', labelKey: 'tabs.settings' },
 } as const;
 

@@ -3,15 +3,19 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { CustomerFilter } from '../domain/customerFilters';
+import type { DateRange } from '../domain/dates';
 import type { EntryFormValues } from '../domain/entryForm';
 import type { TransactionFilter } from '../domain/listing';
 import type { PaymentMethod, TransactionSource } from '../domain/records';
+import type { ReportPeriod } from '../domain/reports/periods';
 import type { SettlementKind } from '../domain/transactionKinds';
 
 export type TabParamList = {
   Home: undefined;
   History: Omit<TransactionFilter, 'search'> | undefined;
   Customers: { filter: CustomerFilter } | undefined;
+  /** `date` is any instant in the period. */
+  Reports: { period: ReportPeriod; date: number } | undefined;
   Settings: undefined;
 };
 
@@ -32,6 +36,12 @@ export type RootStackParamList = {
   CustomerDetail: { customerId: string };
   NewCustomer: { name: string };
   EditCustomer: { customerId: string };
+  MergeCustomer: { customerId: string };
+  OpeningBalances: undefined;
+  DeletedRecords: undefined;
+  Export: { range: DateRange } | undefined;
+  ShopDetails: undefined;
+  Notifications: undefined;
 };
 
 export type StackScreenProps<Route extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -7,6 +7,7 @@ import { useBusinessProfile } from '../../hooks/businessProfileQueries';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatLongDay } from '../../i18n/dateFormat';
 import { useToday } from '../../providers/TodayProvider';
+import { BackupStatusButton } from '../backup/BackupStatusButton';
 import { HeaderFigure } from '../ui/HeaderFigure';
 import { Icon, type IconName } from '../ui/Icon';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -22,7 +23,12 @@ export function HomeHeader({ totals }: { totals: Totals | undefined }) {
     <ScreenHeader
       title={profile?.name ?? t('common.appName')}
       subtitle={formatLongDay(t, today)}
-      actions={<HideAmountsButton />}
+      actions={
+        <>
+          <HideAmountsButton />
+          <BackupStatusButton />
+        </>
+      }
     >
       <HeaderFigure label={t('home.netToday')} value={formatAmount(totals?.netKobo)} />
       <View className="-mt-1 flex-row gap-2.5">

@@ -3,8 +3,10 @@ import { View } from 'react-native';
 
 import { ActionTiles } from '../../components/home/ActionTiles';
 import { HomeHeader } from '../../components/home/HomeHeader';
+import { HomePrompt } from '../../components/home/HomePrompt';
 import { LatestRecords } from '../../components/home/LatestRecords';
 import { TotalOwedCard } from '../../components/home/TotalOwedCard';
+import { HomeNoteBar } from '../../components/notes/HomeNoteBar';
 import { AddRecordButtons } from '../../components/transactions/AddRecordButtons';
 import { EmptyMessage } from '../../components/ui/EmptyView';
 import { QueryView } from '../../components/ui/QueryView';
@@ -22,6 +24,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
       <HomeHeader totals={summaryQuery.isSuccess ? summaryQuery.data.totals : undefined} />
       <ScrollBody>
         <ActionTiles />
+        <HomeNoteBar />
         <QueryView query={summaryQuery}>
           {({ totals, debts, latestTransactions }) => (
             <>
@@ -39,6 +42,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
                   </EmptyMessage>
                 </View>
               )}
+              {latestTransactions.length > 0 && <HomePrompt />}
               <LatestRecords
                 transactions={latestTransactions}
                 onSeeAll={() => navigation.navigate('History', {})}

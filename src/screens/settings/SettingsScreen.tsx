@@ -1,23 +1,50 @@
 import { useTranslation } from 'react-i18next';
 
+import { BackupCard } from '../../components/backup/BackupCard';
+import { AccountSetting } from '../../components/settings/AccountSetting';
+import { BackupFileSetting } from '../../components/settings/BackupFileSetting';
 import { LanguageSetting } from '../../components/settings/LanguageSetting';
+import { NotificationSetting } from '../../components/settings/NotificationSetting';
+import { ShopDetailsSetting } from '../../components/settings/ShopDetailsSetting';
 import { ThemeSetting } from '../../components/settings/ThemeSetting';
 import { ListCard } from '../../components/ui/ListCard';
+import { MenuRow } from '../../components/ui/MenuRow';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { SectionHeader } from '../../components/ui/SectionHeader';
+import type { TabScreenProps } from '../../navigation/routes';
 
-export function SettingsScreen() {
+export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
   const { t } = useTranslation();
   return (
     <Screen>
       <ScreenHeader title={t('tabs.settings')} />
       <ScrollBody>
-        <SectionHeader title={t('settings.appSection')} />
+        <BackupCard />
+
+        <SectionHeader title={t('settings.shopSection')} />
         <ListCard>
+          <ShopDetailsSetting />
           <LanguageSetting />
+          <NotificationSetting />
           <ThemeSetting />
+        </ListCard>
+
+        <SectionHeader title={t('settings.recordsSection')} />
+        <ListCard>
+          <MenuRow
+            icon="share-outline"
+            title={t('csvExport.title')}
+            onPress={() => navigation.navigate('Export')}
+          />
+          <BackupFileSetting />
+          <MenuRow
+            icon="trash-outline"
+            title={t('deletedRecords.title')}
+            onPress={() => navigation.navigate('DeletedRecords')}
+          />
+          <AccountSetting />
         </ListCard>
       </ScrollBody>
     </Screen>

@@ -1,0 +1,5 @@
+import type { Notifications } from '../../src/device/notifications';
+
+export function createBrowserNotifications(): Notifications {
+  return { cancelAll: () => Promise.resolve() };
+}

@@ -1,0 +1,3 @@
+export function BackupStatusButton() {
+  return null;
+}

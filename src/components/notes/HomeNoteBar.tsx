@@ -1,0 +1,3 @@
+export function HomeNoteBar() {
+  return null;
+}

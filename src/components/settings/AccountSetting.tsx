@@ -1,0 +1,3 @@
+export function AccountSetting() {
+  return null;
+}

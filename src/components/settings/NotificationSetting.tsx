@@ -1,0 +1,3 @@
+export function NotificationSetting() {
+  return null;
+}

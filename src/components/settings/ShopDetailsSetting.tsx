@@ -1,0 +1,3 @@
+export function ShopDetailsSetting() {
+  return null;
+}

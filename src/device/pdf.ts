@@ -1,0 +1,2 @@
+export type PdfSharing = object;
+export const pdfSharing: PdfSharing = {};

@@ -1,0 +1,46 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+import { translateStorageError } from './storageErrors';
+
+export interface SharedFile {
+  /** iOS chooses the receiving apps by this name's extension, Android by `mimeType`. */
+  fileName: string;
+  mimeType: string;
+  /** Written one at a time, so that a large file is never held in memory. */
+  chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
+}
+
+/** The system share sheet. It resolves when the merchant cancels too, so never report "sent". */
+export interface Sharing {
+  shareText: (text: string) => Promise<void>;
+  shareFile: (file: SharedFile) => Promise<void>;
+  /** Shared files stay in the cache, because the receiving app may read them later. */
+  deleteSharedFiles: () => void;
+}
+
+const getSharedDirectory = () => new Directory(Paths.cache, 'shared');
+
+export const sharing: Sharing = {
+  async shareText(message) {
+    await Share.share({ message });
+  },
+
+  async shareFile({ fileName, mimeType, chunks }) {
+    const file = new File(getSharedDirectory(), fileName);
+    file.create({ intermediates: true, overwrite: true });
+    try {
+      for await (const chunk of chunks) file.write(chunk, { append: true });
+    } catch (error) {
+      file.delete();
+      throw translateStorageError(error);
+    }
+    await shareAsync(file.uri, { mimeType });
+  },
+
+  deleteSharedFiles() {
+    const directory = getSharedDirectory();
+    if (directory.exists) directory.delete();
+  },
+};

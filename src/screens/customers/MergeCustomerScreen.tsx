@@ -1,0 +1,3 @@
+export function MergeCustomerScreen() {
+  return null;
+}

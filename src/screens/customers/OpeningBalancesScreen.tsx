@@ -1,0 +1,3 @@
+export function OpeningBalancesScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShopDetailsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DeletedRecordsScreen() {
+  return null;
+}
