@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { OTHER_PHONE, PHONE, requestCode, signIn, startSignedIn } from './helpers/accounts.js';
 import { expectError } from './helpers/expectError.js';
 import { startTestServer, type TestServer } from './helpers/testServer.js';
@@ -71,6 +71,15 @@ describe('POST /auth/phone/verify', () => {
     await verifyConcurrently([server], wrongCode, 5);
 
     expect((await verifyCode(server, await requestCode(server))).status).toBe(200);
+  });
+
+  it('accepts the earlier code after a resend that the gateway refused', async () => {
+    const { server, code } = await startWithCode();
+    vi.spyOn(server.dependencies.smsGateway, 'sendSms').mockRejectedValue(new Error('outage'));
+    server.advanceClock(60);
+    await server.http.post('/auth/phone/request').send({ phone: PHONE }).expect(503);
+
+    expect((await verifyCode(server, code)).status).toBe(200);
   });
 
   it('compares only 5 of many concurrent attempts on two instances', async () => {

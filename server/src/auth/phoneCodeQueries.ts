@@ -33,15 +33,15 @@ export async function updatePhoneCode(executor: Executor, row: PhoneCodeRow) {
   await executor.update(phoneCodes).set(row).where(eq(phoneCodes.phone, row.phone));
 }
 
-/** Reverts the counters of a code that was not sent, unless someone has already tried it. */
-export async function cancelPhoneCode(executor: Executor, { phone, codeHash }: HashedCode) {
+/** Restores the row that an unsent code replaced, unless that code has had an attempt. */
+export async function revertPhoneCode(
+  executor: Executor,
+  { phone, codeHash }: HashedCode,
+  previousRow: PhoneCodeRow,
+) {
   await executor
     .update(phoneCodes)
-    .set({
-      codeHash: null,
-      resendAt: UNIX_EPOCH,
-      dailySendCount: sql`${phoneCodes.dailySendCount} - 1`,
-    })
+    .set(previousRow)
     .where(
       and(
         eq(phoneCodes.phone, phone),

@@ -8,10 +8,11 @@ import { computeKeyedHash, generateCode, normalizeCode } from '../secrets.js';
 import { addSeconds, countSecondsUntil, SECONDS_PER_DAY, SECONDS_PER_MINUTE } from '../time.js';
 import {
   attemptPhoneCode,
-  cancelPhoneCode,
   lockPhoneCode,
+  revertPhoneCode,
   updatePhoneCode,
   type HashedCode,
+  type PhoneCodeRow,
 } from './phoneCodeQueries.js';
 import type { PhoneCodeRequest, PhoneCodeResponse, PhoneCredentials } from './schemas.js';
 import { SMS_TEXTS } from './smsText.js';
@@ -32,29 +33,30 @@ function hashCode(tokenSecret: string, phone: string, code: string): HashedCode 
   return { phone, codeHash: computeKeyedHash(tokenSecret, 'phone-code', `${phone}:${code}`) };
 }
 
-async function storeCodeWithinLimits(transaction: Executor, hashedCode: HashedCode, now: Date) {
-  const previous = await lockPhoneCode(transaction, hashedCode.phone);
+/** Returns the row that the code replaces. */
+async function storeCodeWithinLimits(
+  transaction: Executor,
+  hashedCode: HashedCode,
+  now: Date,
+): Promise<PhoneCodeRow> {
+  const previousRow = await lockPhoneCode(transaction, hashedCode.phone);
   const { dailySendCount, dailyWindowEndsAt } =
-    previous.dailyWindowEndsAt > now
-      ? previous
+    previousRow.dailyWindowEndsAt > now
+      ? previousRow
       : { dailySendCount: 0, dailyWindowEndsAt: addSeconds(now, SECONDS_PER_DAY) };
 
   if (dailySendCount >= MAX_DAILY_SENDS) {
     throw new ApiError(
       'daily_code_limit_reached',
       `A number is limited to ${MAX_DAILY_SENDS} codes a day`,
-      {
-        retryAfterSeconds: countSecondsUntil(dailyWindowEndsAt, now),
-      },
+      { retryAfterSeconds: countSecondsUntil(dailyWindowEndsAt, now) },
     );
   }
-  if (previous.resendAt > now) {
+  if (previousRow.resendAt > now) {
     throw new ApiError(
       'resend_too_soon',
       `A number is limited to 1 code in ${RESEND_DELAY_SECONDS} s`,
-      {
-        retryAfterSeconds: countSecondsUntil(previous.resendAt, now),
-      },
+      { retryAfterSeconds: countSecondsUntil(previousRow.resendAt, now) },
     );
   }
 
@@ -66,6 +68,7 @@ async function storeCodeWithinLimits(transaction: Executor, hashedCode: HashedCo
     dailySendCount: dailySendCount + 1,
     dailyWindowEndsAt,
   });
+  return previousRow;
 }
 
 /** Never reads the users table, so the outcome cannot reveal whether the number has an account. */
@@ -83,7 +86,7 @@ export async function sendPhoneCode(
 
   const code = generateCode('0123456789', CODE_LENGTH);
   const hashedCode = hashCode(tokenSecret, phone, code);
-  await runTransaction(database, (transaction) =>
+  const previousRow = await runTransaction(database, (transaction) =>
     storeCodeWithinLimits(transaction, hashedCode, getCurrentTime()),
   );
 
@@ -94,7 +97,7 @@ export async function sendPhoneCode(
       validityMinutes: CODE_LIFETIME_MINUTES,
     });
   } catch (error) {
-    await cancelPhoneCode(database, hashedCode);
+    await revertPhoneCode(database, hashedCode, previousRow);
     throw new ApiError('sms_unavailable', 'The SMS gateway did not accept the message', {
       cause: error,
     });
