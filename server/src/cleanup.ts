@@ -4,8 +4,7 @@ import { deleteExpiredLinkCodes, deleteExpiredMessageIds } from './bot/senderQue
 import type { Dependencies } from './dependencies.js';
 import { purgeExpiredFiles } from './media/purge.js';
 import { deleteExpiredRateLimits } from './rateLimit/queries.js';
-
-const CLEANUP_INTERVAL_MS = 60 * 60 * 1000;
+import { MILLISECONDS_PER_HOUR } from './time.js';
 
 /** Every step is idempotent, so instances run it without coordination. */
 export async function deleteExpiredData(dependencies: Dependencies) {
@@ -27,5 +26,5 @@ export function scheduleCleanup(dependencies: Dependencies): NodeJS.Timeout {
     });
   };
   runCleanup();
-  return setInterval(runCleanup, CLEANUP_INTERVAL_MS);
+  return setInterval(runCleanup, MILLISECONDS_PER_HOUR);
 }

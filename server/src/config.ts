@@ -42,6 +42,7 @@ const coreSchema = z
     TOKEN_SECRET: z.string().min(MIN_TOKEN_SECRET_LENGTH),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     SMS_COUNTRIES: listSchema.pipe(z.array(countrySchema).min(1)).prefault('NG'),
+    SMS_HOURLY_LIMIT: integerSchema.min(1).default(1000),
   })
   .transform((env) => ({
     listen: { host: env.HOST, port: env.PORT },
@@ -49,6 +50,7 @@ const coreSchema = z
     tokenSecret: env.TOKEN_SECRET,
     logLevel: env.LOG_LEVEL,
     smsCountries: env.SMS_COUNTRIES,
+    smsHourlyLimit: env.SMS_HOURLY_LIMIT,
   }));
 
 const diskSchema = z

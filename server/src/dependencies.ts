@@ -18,6 +18,7 @@ export interface Dependencies {
   tokenSecret: string;
   trustProxyHops: number;
   smsCountries: CountryCode[];
+  smsHourlyLimit: number;
   smsGateway: SmsGateway;
   mediaStorage: MediaStorage;
   /** Null disables Google sign-in. */
@@ -36,6 +37,7 @@ export async function createCommonDependencies({ core, database, media }: Common
     tokenSecret: core.tokenSecret,
     trustProxyHops: core.trustProxyHops,
     smsCountries: core.smsCountries,
+    smsHourlyLimit: core.smsHourlyLimit,
     mediaStorage:
       media.kind === 's3' ? createS3Storage(media) : await openDiskStorage(media.directory),
   };

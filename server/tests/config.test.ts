@@ -21,6 +21,10 @@ describe('loadProductionConfig', () => {
     });
   });
 
+  it('limits the total of SMS by default', () => {
+    expect(loadWith({}).core.smsHourlyLimit).toBe(1000);
+  });
+
   it.each(Object.keys(REQUIRED_VARIABLES))('has no default for %s', (name) => {
     expect(() => loadWith({ [name]: '' })).toThrow(`${name}: not set`);
   });
@@ -31,6 +35,7 @@ describe('loadProductionConfig', () => {
     ['PORT', '70000'],
     ['TRUST_PROXY_HOPS', 'true'],
     ['SMS_COUNTRIES', 'Nigeria'],
+    ['SMS_HOURLY_LIMIT', '0'],
     ['KANNEL_URL', 'localhost'],
     ['KANNEL_URL', 'http://user:password@localhost/cgi-bin/sendsms'],
   ])('names %s when it is %s', (name, value) => {

@@ -141,3 +141,64 @@ describe('POST /auth/phone/request', () => {
     }
   });
 });
+
+describe('SMS_HOURLY_LIMIT', () => {
+  async function startWithExhaustedQuota() {
+    const server = await startTestServer({ smsHourlyLimit: 1 });
+    return { server, code: await requestCode(server) };
+  }
+
+  it('refuses a code for any number once it is reached', async () => {
+    const { server } = await startWithExhaustedQuota();
+
+    expectError(await postRequest(server, OTHER_PHONE), 503, 'sms_unavailable');
+  });
+
+  it('is named in the log', async () => {
+    const { server } = await startWithExhaustedQuota();
+
+    await postRequest(server, OTHER_PHONE);
+
+    expect(server.logLines.join()).toContain('SMS_HOURLY_LIMIT (1) is reached');
+  });
+
+  it('leaves the earlier code valid when it refuses a resend', async () => {
+    const { server, code } = await startWithExhaustedQuota();
+    server.advanceClock(60);
+    await postRequest(server).expect(503);
+
+    const response = await server.http.post('/auth/phone/verify').send({ phone: PHONE, code });
+
+    expect(response.status).toBe(200);
+  });
+
+  it('resets in the next hour', async () => {
+    const { server } = await startWithExhaustedQuota();
+    server.advanceClock(3600);
+
+    expect((await postRequest(server, OTHER_PHONE)).status).toBe(200);
+  });
+
+  it('does not count a request that the per-number limit refuses', async () => {
+    const server = await startTestServer({ smsHourlyLimit: 2 });
+    await postRequest(server).expect(200);
+    await postRequest(server).expect(429);
+
+    expect((await postRequest(server, OTHER_PHONE)).status).toBe(200);
+  });
+
+  it('holds for concurrent requests to two instances', async () => {
+    const options = { smsHourlyLimit: 3 };
+    const servers = [await startTestServer(options), await startTestServer(options)];
+
+    await Promise.all(
+      servers.flatMap((server, serverIndex) =>
+        Array.from({ length: 8 }, (_, index) =>
+          postRequest(server, `080312345${serverIndex}${index}`),
+        ),
+      ),
+    );
+
+    expect(servers.flatMap((server) => server.sentSms)).toHaveLength(3);
+  });
+});

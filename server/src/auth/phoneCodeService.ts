@@ -15,6 +15,7 @@ import {
   type PhoneCodeRow,
 } from './phoneCodeQueries.js';
 import type { PhoneCodeRequest, PhoneCodeResponse, PhoneCredentials } from './schemas.js';
+import { consumeSmsQuota } from './smsQuota.js';
 import { SMS_TEXTS } from './smsText.js';
 
 const CODE_LENGTH = 6;
@@ -73,7 +74,7 @@ async function storeCodeWithinLimits(
 
 /** Never reads the users table, so the outcome cannot reveal whether the number has an account. */
 export async function sendPhoneCode(
-  { database, tokenSecret, smsCountries, smsGateway, getCurrentTime }: Dependencies,
+  { database, tokenSecret, smsCountries, smsHourlyLimit, smsGateway, getCurrentTime }: Dependencies,
   { phone: typedPhone, language = DEFAULT_LANGUAGE }: PhoneCodeRequest,
 ): Promise<PhoneCodeResponse> {
   const { number: phone, country } = requirePhone(typedPhone);
@@ -86,9 +87,13 @@ export async function sendPhoneCode(
 
   const code = generateCode('0123456789', CODE_LENGTH);
   const hashedCode = hashCode(tokenSecret, phone, code);
-  const previousRow = await runTransaction(database, (transaction) =>
-    storeCodeWithinLimits(transaction, hashedCode, getCurrentTime()),
-  );
+  const now = getCurrentTime();
+  // One transaction, so that a request refused by either limit counts against neither.
+  const previousRow = await runTransaction(database, async (transaction) => {
+    const replacedRow = await storeCodeWithinLimits(transaction, hashedCode, now);
+    await consumeSmsQuota(transaction, smsHourlyLimit, now);
+    return replacedRow;
+  });
 
   try {
     await smsGateway.sendSms({
@@ -97,6 +102,7 @@ export async function sendPhoneCode(
       validityMinutes: CODE_LIFETIME_MINUTES,
     });
   } catch (error) {
+    // The quota stays consumed, because a request that timed out may still be sent and billed.
     await revertPhoneCode(database, hashedCode, previousRow);
     throw new ApiError('sms_unavailable', 'The SMS gateway did not accept the message', {
       cause: error,

@@ -42,6 +42,7 @@ export async function startTestServer({
     tokenSecret: MINIMAL_PRODUCTION_ENVIRONMENT.TOKEN_SECRET,
     trustProxyHops: 0,
     smsCountries: ['NG'],
+    smsHourlyLimit: 1000,
     smsGateway: { sendSms: (message) => Promise.resolve(void sentSms.push(message)) },
     mediaStorage: await openDiskStorage(mediaDirectory),
     google: null,
