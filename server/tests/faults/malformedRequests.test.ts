@@ -16,7 +16,7 @@ import { FAULT_SEED, FAULT_TEST_OPTIONS, sampleValues } from './settings.js';
 const GZIP_BOMB = Buffer.concat(Array<Buffer>(1024).fill(gzipSync(Buffer.alloc(1024 ** 2, ' '))));
 
 interface RequestParts {
-  body?: string | Uint8Array;
+  body?: string | Uint8Array<ArrayBuffer>;
   headers?: Record<string, string>;
   /** The percent-encoded value of every path and query parameter. */
   parameter?: string;
