@@ -9,7 +9,14 @@ export const NEWEST_FIRST = sql`occurredAt DESC, tieRank DESC, createdAt DESC, i
 
 /** Builds the keyset condition for the rows before `cursor`, or for all rows without one. */
 export function buildOlderCondition(cursor: TransactionCursor | null): Sql {
-  if (cursor === null) return sql`TRUE`;
-  const { occurredAt, tieRank, createdAt, id } = cursor;
-  return sql`(${OLDEST_FIRST}) < (${occurredAt}, ${tieRank}, ${createdAt}, ${id})`;
+  return cursor === null ? sql`TRUE` : sql`(${OLDEST_FIRST}) < ${buildSortKey(cursor)}`;
+}
+
+/** Builds the keyset condition for the rows after `cursor`, or for all rows without one. */
+export function buildNewerCondition(cursor: TransactionCursor | null): Sql {
+  return cursor === null ? sql`TRUE` : sql`(${OLDEST_FIRST}) > ${buildSortKey(cursor)}`;
+}
+
+function buildSortKey({ occurredAt, tieRank, createdAt, id }: TransactionCursor): Sql {
+  return sql`(${occurredAt}, ${tieRank}, ${createdAt}, ${id})`;
 }

@@ -1,11 +1,19 @@
 import sql from 'sql-template-tag';
 
-import { buildOlderCondition, NEWEST_FIRST } from './ledgerOrder';
+import {
+  buildNewerCondition,
+  buildOlderCondition,
+  NEWEST_FIRST,
+  OLDEST_FIRST,
+} from './ledgerOrder';
+import { IN_KOBO, OUT_KOBO } from './totals';
 import { buildFilterCondition } from './transactionFilter';
 import { TRANSACTION_COLUMNS } from './transactions';
 import type { SqlConnection } from '../device/sqlConnection';
+import type { DateRange } from '../domain/dates';
 import type {
   CustomerLedgerRow,
+  ExportedTransaction,
   PageRequest,
   TransactionFilter,
   ListedTransaction,
@@ -21,6 +29,19 @@ export function selectTransactionPage(
     SELECT ${TRANSACTION_COLUMNS}, tieRank FROM transactions
     WHERE ${buildOlderCondition(cursor)} AND ${buildFilterCondition(filter)}
     ORDER BY ${NEWEST_FIRST} LIMIT ${limit}`);
+}
+
+/** Returns one keyset page of the transactions in `range`, oldest first. */
+export function selectExportPage(
+  connection: SqlConnection,
+  range: DateRange | null,
+  { cursor, limit }: PageRequest,
+): Promise<ExportedTransaction[]> {
+  return connection.selectRows(sql`
+    SELECT ${TRANSACTION_COLUMNS}, tieRank, ${IN_KOBO} AS inKobo, ${OUT_KOBO} AS outKobo
+    FROM transactions
+    WHERE ${buildNewerCondition(cursor)} AND ${buildFilterCondition({ range })}
+    ORDER BY ${OLDEST_FIRST} LIMIT ${limit}`);
 }
 
 /** Returns one keyset page of a customer's transactions, newest first, with running balances. */

@@ -30,6 +30,19 @@ export function getLastDay(range: DateRange): number {
   return getDayStart(range.end - 1);
 }
 
+export function isInRange(instant: number, range: DateRange): boolean {
+  return instant >= range.start && instant < range.end;
+}
+
+/** Returns the whole local days that `range` touches. */
+export function expandToWholeDays(range: DateRange): DateRange {
+  return getDayRange(range.start, getLastDay(range));
+}
+
+export function coversWholeDays({ start, end }: DateRange): boolean {
+  return start === getDayStart(start) && end === getDayStart(end);
+}
+
 /** Returns the days of `preset` up to and including today. Weeks start on Monday. */
 export function getPresetRange(preset: RangePreset, now: number): DateRange {
   const getStart = { today: startOfDay, thisWeek: startOfISOWeek, thisMonth: startOfMonth }[preset];

@@ -41,6 +41,9 @@ export interface Totals {
   netKobo: number;
 }
 
+/** A row with the kobo that it adds to In and to Out. */
+export type ExportedTransaction = ListedTransaction & Pick<Totals, 'inKobo' | 'outKobo'>;
+
 export interface FrequentItem {
   description: string;
   category: ExpenseCategory | null;

@@ -1,10 +1,14 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getISODay } from 'date-fns/getISODay';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameMonth } from 'date-fns/isSameMonth';
 import { isSameYear } from 'date-fns/isSameYear';
 import { lightFormat } from 'date-fns/lightFormat';
 import type { TFunction } from 'i18next';
 
 import type { CATALOGS } from './catalogs';
+import { getLastDay, type DateRange } from '../domain/dates';
+import type { ReportPeriod } from '../domain/reports/periods';
 
 // date-fns has no Pidgin, Hausa, Igbo or Yoruba locale, so names and patterns come from the catalogs.
 
@@ -24,10 +28,24 @@ export function getDateParts(t: TFunction, instant: number) {
   };
 }
 
+function formatTwelveHourTime(t: TFunction, instant: number, pattern: string): string {
+  const time = lightFormat(instant, pattern);
+  return t(new Date(instant).getHours() < 12 ? 'dates.timeAm' : 'dates.timePm', { time });
+}
+
 /** `4:12 pm` */
 export function formatTime(t: TFunction, instant: number): string {
-  const time = lightFormat(instant, 'h:mm');
-  return t(new Date(instant).getHours() < 12 ? 'dates.timeAm' : 'dates.timePm', { time });
+  return formatTwelveHourTime(t, instant, 'h:mm');
+}
+
+/** `4 pm` */
+export function formatHour(t: TFunction, instant: number): string {
+  return formatTwelveHourTime(t, instant, 'h');
+}
+
+/** `8 am – 12 pm` */
+export function formatHourSpan(t: TFunction, range: DateRange): string {
+  return `${formatHour(t, range.start)} – ${formatHour(t, range.end)}`;
 }
 
 /** `Saturday, 9 January` */
@@ -49,4 +67,28 @@ export function formatRelativeDay(t: TFunction, instant: number, now: number): s
   return isSameYear(instant, now)
     ? t('dates.shortDay', getDateParts(t, instant))
     : formatDate(t, instant);
+}
+
+/** `9 Jan 2027`, `4 – 10 Jan 2027` or `28 Dec 2026 – 3 Jan 2027` */
+export function formatDaySpan(t: TFunction, range: DateRange): string {
+  const { start } = range;
+  const lastDay = getLastDay(range);
+  if (isSameDay(start, lastDay)) return formatDate(t, start);
+  const firstPart = isSameMonth(start, lastDay) ? lightFormat(start, 'd') : formatDate(t, start);
+  return `${firstPart} – ${formatDate(t, lastDay)}`;
+}
+
+/** `Saturday, 9 January 2027`, `4 – 10 Jan 2027`, `January 2027` or `2027` */
+export function formatPeriod(t: TFunction, period: ReportPeriod, range: DateRange): string {
+  const parts = getDateParts(t, range.start);
+  switch (period) {
+    case 'day':
+      return t('dates.longDate', parts);
+    case 'week':
+      return formatDaySpan(t, range);
+    case 'month':
+      return t('dates.monthAndYear', parts);
+    case 'year':
+      return parts.year;
+  }
 }

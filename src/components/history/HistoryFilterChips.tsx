@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { RangeChip } from './RangeChip';
 import type { TransactionFilter } from '../../domain/listing';
 import { EXPENSE_CATEGORIES, TRANSACTION_TYPES } from '../../domain/records';
-import { useFormatters } from '../../hooks/useFormatters';
-import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { OptionChips } from '../ui/OptionChips';
 import { createOptions } from '../ui/options';
@@ -17,7 +16,6 @@ interface Props {
 
 export function HistoryFilterChips({ filter: { type, category, range }, onChange }: Props) {
   const { t } = useTranslation();
-  const { formatRange } = useFormatters();
   const typeOptions = createOptions([null, ...TRANSACTION_TYPES], (option) =>
     t(`history.types.${option ?? 'all'}`),
   );
@@ -45,16 +43,7 @@ export function HistoryFilterChips({ filter: { type, category, range }, onChange
               onChange={(option) => onChange({ category: option === 'all' ? null : option })}
             />
           )}
-          {range && (
-            <Chip
-              isSelected
-              icon="calendar-outline"
-              trailingIcon="close"
-              label={formatRange(range)}
-              accessibilityLabel={t('history.removeDates', { range: formatRange(range) })}
-              onPress={() => onChange({ range: null })}
-            />
-          )}
+          {range && <RangeChip range={range} onRemove={() => onChange({ range: null })} />}
         </ChipRow>
       )}
     </View>

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayTotalsBadges } from './DayTotalsBadges';
+import { TotalsBadges } from './TotalsBadges';
 import type { TransactionFilter } from '../../domain/listing';
 import { useHistoryPages } from '../../hooks/transactionQueries';
 import type { HistoryPage } from '../../services/ledger/readHistoryPage';
@@ -34,7 +34,7 @@ export const HistoryList = memo(function HistoryList({ filter, onResetFilter }: 
           Row={TransactionRow}
           renderDaySummary={(day) => {
             const totals = totalsByDay.get(day);
-            return totals && <DayTotalsBadges totals={totals} />;
+            return totals && <TotalsBadges totals={totals} />;
           }}
           onEndReached={pagesQuery.loadNextPage}
         />

@@ -5,7 +5,7 @@ import type { Totals } from '../../domain/listing';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Badge } from '../ui/Badge';
 
-export function DayTotalsBadges({ totals }: { totals: Totals }) {
+export function TotalsBadges({ totals }: { totals: Totals }) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   return (
