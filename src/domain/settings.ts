@@ -27,3 +27,8 @@ export const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+
+/** True when notifications must show no name or figure. */
+export function isLedgerPrivate({ appLock, hideAmounts }: Settings): boolean {
+  return appLock || hideAmounts;
+}

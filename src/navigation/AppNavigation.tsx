@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 
 import { RootStack } from './RootStack';
 import { SheetProvider } from '../components/ui/SheetProvider';
+import { NotificationsProvider } from '../providers/NotificationsProvider';
 import { useTheme } from '../providers/ThemeProvider';
 
 export function AppNavigation() {
@@ -14,9 +15,11 @@ export function AppNavigation() {
 
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <SheetProvider>
-        <RootStack />
-      </SheetProvider>
+      <NotificationsProvider>
+        <SheetProvider>
+          <RootStack />
+        </SheetProvider>
+      </NotificationsProvider>
     </NavigationContainer>
   );
 }

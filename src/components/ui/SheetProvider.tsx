@@ -19,32 +19,42 @@ interface OpenedSheet {
 }
 
 const [SheetContext, useOpenSheet] = createRequiredContext<OpenSheet>('SheetContext');
-export { useOpenSheet };
+const [DismissSheetsContext, useDismissSheets] =
+  createRequiredContext<() => void>('DismissSheetsContext');
+export { useDismissSheets, useOpenSheet };
 
 /** Sheets are views above the navigator, not native modals, so that they stack and toasts show. */
 export function SheetProvider({ children }: PropsWithChildren) {
   const [sheets, setSheets] = useState<OpenedSheet[]>([]);
   const nextId = useRef(0);
+  // Apart from `sheets`, so that `dismissSheets` keeps its identity when a sheet opens or closes.
+  const dismissersById = useRef(new Map<number, () => void>());
 
   const openSheet = useCallback<OpenSheet>(
     (render) =>
       new Promise((resolve) => {
         const id = nextId.current++;
         const close: Parameters<typeof render>[0] = (result) => {
+          dismissersById.current.delete(id);
           setSheets((current) => current.filter((sheet) => sheet.id !== id));
           resolve(result);
         };
         const sheet = { id, content: render(close), dismiss: () => close() };
+        dismissersById.current.set(id, sheet.dismiss);
         Keyboard.dismiss();
         setSheets((current) => [...current, sheet]);
       }),
     [],
   );
 
+  const dismissSheets = useCallback(() => {
+    for (const dismiss of dismissersById.current.values()) dismiss();
+  }, []);
+
   return (
     <SheetContext value={openSheet}>
       <View className="flex-1" collapsable={false} aria-hidden={sheets.length > 0}>
-        {children}
+        <DismissSheetsContext value={dismissSheets}>{children}</DismissSheetsContext>
       </View>
       {sheets.map((sheet, index) => (
         <SheetOverlay
