@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import markImage from '../../../assets/mark.png';
 import { LanguageCard } from '../../components/language/LanguageCard';
 import { AppText } from '../../components/ui/AppText';
 import { Gradient } from '../../components/ui/Gradient';
-import { Icon } from '../../components/ui/Icon';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { SectionHeader } from '../../components/ui/SectionHeader';
@@ -22,22 +22,21 @@ export function LanguageScreen() {
   const isShortScreen = useIsShortScreen();
   const phoneLanguage = findSupportedLanguage(getLanguageCodes());
   const padding = isShortScreen ? 16 : 36;
+  const markSize = isShortScreen ? 40 : 96;
 
   return (
     <Screen>
       <Gradient
         name="header"
-        className="items-center rounded-b-sheet px-6"
+        className="items-center rounded-b-sheet px-4"
         style={{ paddingTop: insets.top + padding, paddingBottom: padding }}
       >
-        {!isShortScreen && (
-          <View className="my-3 h-[88px] w-[88px] items-center justify-center rounded-sheet bg-white/20">
-            <Icon name="book" color="inverse" size={44} />
-          </View>
-        )}
-        <AppText variant="amount" weight="bold" color="inverse" allowFontScaling={false}>
-          {t('common.appName')}
-        </AppText>
+        <View className={`items-center gap-3 ${isShortScreen ? 'flex-row' : 'flex-col'}`}>
+          <Image aria-hidden source={markImage} style={{ width: markSize, height: markSize }} />
+          <AppText variant="amount" weight="bold" color="inverse" allowFontScaling={false}>
+            {t('common.appName')}
+          </AppText>
+        </View>
         <AppText
           variant="small"
           color="inverse"
