@@ -26,6 +26,8 @@ describe('a debt message', () => {
     ['Not saved. The name is longer than 60 letters.', `${'a'.repeat(61)} 3000`],
     ['Not saved. The note is longer than 140 letters.', `Ada 3000 ${'a'.repeat(141)}`],
     ['Not saved. The phone number is not correct.', 'Ada 3000 0801234'],
+    ['Not saved. I only record debts. Record a payment in the Jarabook app.', 'Ada paid 3000'],
+    ['Not saved. Send one name and one amount in each message.', 'Ada 3000\nBola 500'],
   ])('is refused with %j', async (expectedReply, text) => {
     const server = await startTestServer();
 

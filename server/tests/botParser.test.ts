@@ -29,6 +29,21 @@ describe('parseCommand', () => {
     'Ada 3,000/= rice',
     'Ada owes me 3000 rice',
     'Ada dey owe 3000 rice',
+    'Ada still dey owe me 3000 rice',
+    'Ina bin Ada bashin 3000 rice',
+    'Ada ji m ụgwọ 3000 rice',
+    'Ada jẹ mí ní 3000 rice',
+    'Ada JE MI NI 3000 rice',
+    'Ada₦3000 rice',
+    'Ada naira 3000 rice',
+    'Ada naira dubu 3 rice',
+    'Ada puku 3 rice',
+    'Ada ẹgbẹ̀rún 3 rice',
+    'Ada, rice, 3000',
+    'Ada,rice,3000',
+    'Ada - rice - 3000',
+    'Ada: rice 3000',
+    'Ada\r\nrice\r\n3000',
     '  Ada\n3000\u00a0 rice\0',
     '*Ada 3000 rice*',
   ])('reads %j as Ada, ₦3,000, rice', (text) => {
@@ -59,6 +74,13 @@ describe('parseCommand', () => {
     ['Ada 3000 rice 49 cups', { amount: 300_000, note: 'rice 49 cups' }],
     ['Ada 3000 rice 50kg', { amount: 300_000, note: 'rice 50kg' }],
     ['Ada 3000 2 kóńgò', { amount: 300_000, note: '2 kóńgò' }],
+    ['Ada 3000 rice 50 kg', { amount: 300_000, note: 'rice 50kg' }],
+    ['Ada 3000 rice 08-01-2027', { amount: 300_000, note: 'rice 08-01-2027' }],
+    ['Ada 3000\nrice\nbeans', { amount: 300_000, note: 'rice, beans' }],
+    ['Ada collect 2 bags 3000', { customerName: 'Ada', note: 'collect 2 bags' }],
+    ['Musa ya karɓi gero 3000', { customerName: 'Musa', note: 'ya karɓi gero' }],
+    ['Musa dubu 50', { customerName: 'Musa', amount: 5_000_000 }],
+    ['Mr. Ade-Ojo 800', { customerName: 'Mr. Ade-Ojo' }],
     ['Ada 50', { amount: 5000, note: '' }],
     ['Ada 2k5', { amount: 250_000 }],
     ['Ada 1.5k', { amount: 150_000 }],
@@ -89,6 +111,34 @@ describe('parseCommand', () => {
   });
 
   it.each([
+    'Ada paid me 2000',
+    'Ada 5000 paid 2000',
+    'Ada don pay 2000',
+    'Musa ya biya 2000',
+    'Ada kwụrụ m 2000',
+    'Bola ti san 2000',
+  ])('refuses the payment %j', (text) => {
+    expect(parseCommand(text)).toEqual({ kind: 'refusal', reason: 'payment' });
+  });
+
+  it.each([
+    'Ada has not paid 2000',
+    'Ada never pay me 2000',
+    'Ada ba ta biya 2000',
+    'Ada kò tíì san owó 2000',
+    'Ada 2000 balance after she paid half',
+  ])('reads %j as a debt although it mentions paying', (text) => {
+    expect(parseCommand(text)).toMatchObject({ debt: { customerName: 'Ada', amount: 200_000 } });
+  });
+
+  it.each(['Ada 3000 rice\nBola 500 milk', 'Ada 3,000, Bola 500'])(
+    'refuses the list %j',
+    (text) => {
+      expect(parseCommand(text)).toEqual({ kind: 'refusal', reason: 'multipleDebts' });
+    },
+  );
+
+  it.each([
     ['link', { kind: 'link' }],
     [' LINK. ', { kind: 'link' }],
     ['/undo', { kind: 'undo' }],
@@ -111,6 +161,7 @@ describe('parseCommand', () => {
     'Ada 08012345678',
     'Ada 450,50',
     'Ada 3000.555',
+    'Musa dubu 2 da ɗari 5',
     'undo Ada 3000',
   ])('asks for help with %j', (text) => {
     expect(parseCommand(text)).toEqual({ kind: 'help' });

@@ -33,6 +33,10 @@ export function formatLanguageChoices(replies: ReplyCatalog): string {
 
 export function formatRefusal(replies: ReplyCatalog, reason: DebtRefusal): string {
   switch (reason) {
+    case 'payment':
+      return replies.payment;
+    case 'multipleDebts':
+      return replies.multipleDebts;
     case 'invalidPhone':
       return replies.invalidPhone;
     case 'nameTooLong':

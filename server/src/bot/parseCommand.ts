@@ -1,5 +1,6 @@
 import { LANGUAGES, type Language } from '../languages.js';
 import { parseDebt, type DebtResult } from './parseDebt.js';
+import { foldText, normalizeMessage } from './text.js';
 
 /** WhatsApp's own limit for a text message. */
 const MAX_MESSAGE_LENGTH = 4096;
@@ -15,30 +16,18 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
 export type Command =
   { kind: 'link' | 'undo' | 'help' } | { kind: 'language'; language: Language | null } | DebtResult;
 
-/** Removes bold markers, invisible characters, and those that PostgreSQL cannot store. */
-function normalizeText(text: string): string {
-  return text
-    .toWellFormed()
-    .normalize('NFC')
-    .replace(/[*\p{Cf}]/gu, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
+function extractKeywords(text: string): string[] {
+  return foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
-/** Lower-case words without tone marks or punctuation. */
-function extractKeywords(text: string): string[] {
-  return (
-    text
-      .toLowerCase()
-      .normalize('NFD')
-      .replace(/\p{M}/gu, '')
-      .match(/[\p{L}\p{N}]+/gu) ?? []
-  );
+/** Read as one debt, a list would charge its last amount to its first name. */
+function isDebtList(text: string): boolean {
+  return text.split(/[,;] /).filter((part) => parseDebt(part)?.kind === 'debt').length > 1;
 }
 
 export function parseCommand(messageText: string): Command {
   if (messageText.length > MAX_MESSAGE_LENGTH) return { kind: 'help' };
-  const text = normalizeText(messageText);
+  const text = normalizeMessage(messageText);
   const [keyword, argument] = extractKeywords(text);
 
   if ((keyword === 'link' || keyword === 'undo') && argument === undefined) {
@@ -52,5 +41,6 @@ export function parseCommand(messageText: string): Command {
     );
     return { kind: 'language', language: language ?? null };
   }
+  if (isDebtList(text)) return { kind: 'refusal', reason: 'multipleDebts' };
   return parseDebt(text) ?? { kind: 'help' };
 }

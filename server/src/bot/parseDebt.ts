@@ -1,16 +1,54 @@
 import { MAX_AMOUNT_KOBO, MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from '../limits.js';
+import { countPhraseWords, findPhraseIndex } from './matchPhrases.js';
+import {
+  DEBT_PHRASES,
+  LEADING_DEBT_PHRASES,
+  NOTE_PHRASES,
+  PAYMENT_PHRASES,
+  UNPAID_PHRASES,
+} from './phrases.js';
 import type { BotDebt } from './schemas.js';
-import { tokenizeMessage, trimPunctuation, type Token } from './tokenizeMessage.js';
+import { trimPunctuation } from './text.js';
+import { tokenizeMessage, type Token } from './tokenizeMessage.js';
 
-const TRAILING_OWES_PATTERN = / (dey owe|is owing|owes?)( me)?$/i;
+const TRAILING_SEPARATOR_PATTERN = /[,;:=\p{Pd}]$/u;
 
 export type DebtDetails = Pick<BotDebt, 'customerName' | 'phone' | 'amount' | 'note'>;
-export type DebtRefusal = 'invalidPhone' | 'nameTooLong' | 'amountTooLarge' | 'noteTooLong';
+export type DebtRefusal =
+  'payment' | 'multipleDebts' | 'invalidPhone' | 'nameTooLong' | 'amountTooLarge' | 'noteTooLong';
 export type DebtResult =
   { kind: 'debt'; debt: DebtDetails } | { kind: 'refusal'; reason: DebtRefusal };
 
 function joinTokens(tokens: Token[]): string {
   return trimPunctuation(tokens.map(({ text }) => text).join(' '));
+}
+
+/** The name ends at the first number, separator or verb phrase. */
+function findNameEndIndex(tokens: Token[]): number {
+  for (const [index, { kind, text }] of tokens.entries()) {
+    const startsPhrase = [DEBT_PHRASES, NOTE_PHRASES].some(
+      (phrases) => countPhraseWords(tokens, index, phrases) > 0,
+    );
+    if (kind !== 'word' || startsPhrase) return index;
+    if (TRAILING_SEPARATOR_PATTERN.test(text)) return index + 1;
+  }
+  return tokens.length;
+}
+
+function splitName(messageTokens: Token[]) {
+  const tokens = messageTokens.slice(countPhraseWords(messageTokens, 0, LEADING_DEBT_PHRASES));
+  const endIndex = findNameEndIndex(tokens);
+  return {
+    customerName: joinTokens(tokens.slice(0, endIndex)),
+    remainingTokens: tokens.slice(endIndex + countPhraseWords(tokens, endIndex, DEBT_PHRASES)),
+  };
+}
+
+function isPayment(tokens: Token[]): boolean {
+  const paymentIndex = findPhraseIndex(tokens, PAYMENT_PHRASES);
+  return (
+    paymentIndex !== -1 && findPhraseIndex(tokens.slice(0, paymentIndex), UNPAID_PHRASES) === -1
+  );
 }
 
 function findRefusal(
@@ -25,23 +63,23 @@ function findRefusal(
 }
 
 /**
- * The name is the words before the first number. The amount is the last number of ₦50 or more
- * that is not a phone number. The remaining words are the note. Null without a name or an amount.
+ * The name comes first. The amount is the last number of ₦50 or more that is not a phone number.
+ * The remaining words are the note. Null without a name or an amount.
  */
 export function parseDebt(text: string): DebtResult | null {
   const tokens = tokenizeMessage(text);
   const amountToken = tokens.findLast((token) => token.kind === 'amount');
   const phoneToken = tokens.find((token) => token.kind === 'phone');
-  const firstNumberIndex = tokens.findIndex(({ kind }) => kind !== 'word');
-  const customerName = joinTokens(tokens.slice(0, firstNumberIndex)).replace(
-    TRAILING_OWES_PATTERN,
-    '',
-  );
+  const { customerName, remainingTokens } = splitName(tokens);
   if (!amountToken || !/\p{L}/u.test(customerName)) return null;
+  // After the amount, "paid" is free text: `Ada 3000 balance after she paid half`.
+  if (isPayment(tokens.slice(0, tokens.indexOf(amountToken)))) {
+    return { kind: 'refusal', reason: 'payment' };
+  }
 
-  const noteTokens = tokens
-    .slice(firstNumberIndex)
-    .filter((token) => token !== amountToken && token !== phoneToken);
+  const noteTokens = remainingTokens.filter(
+    (token) => token !== amountToken && token !== phoneToken,
+  );
   const debt = {
     customerName,
     phone: phoneToken?.phone ?? null,

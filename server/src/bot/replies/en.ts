@@ -12,6 +12,8 @@ export const en = {
   nothingToUndo: 'There is no debt to remove.',
   chooseLanguage: 'Send one of these:',
   languageChanged: 'I will reply in English.',
+  payment: 'Not saved. I only record debts. Record a payment in the Jarabook app.',
+  multipleDebts: 'Not saved. Send one name and one amount in each message.',
   invalidPhone: 'Not saved. The phone number is not correct.',
   nameTooLong: (limit: number) => `Not saved. The name is longer than ${limit} letters.`,
   noteTooLong: (limit: number) => `Not saved. The note is longer than ${limit} letters.`,

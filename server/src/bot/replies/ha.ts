@@ -14,6 +14,8 @@ export const ha: ReplyCatalog = {
   nothingToUndo: 'Babu bashin da za a goge.',
   chooseLanguage: 'Aiko da ɗaya daga cikin waɗannan:',
   languageChanged: 'Zan riƙa amsa muku da Hausa.',
+  payment: 'Ba a ajiye ba. Bashi kawai nake rubutawa. Ku rubuta biyan bashi a manhajar Jarabook.',
+  multipleDebts: 'Ba a ajiye ba. Aiko da suna ɗaya da adadin kuɗi ɗaya a kowane saƙo.',
   invalidPhone: 'Ba a ajiye ba. Lambar wayar ba daidai ba ce.',
   nameTooLong: (limit) => `Ba a ajiye ba. Sunan ya fi haruffa ${limit}.`,
   noteTooLong: (limit) => `Ba a ajiye ba. Bayanin ya fi haruffa ${limit}.`,

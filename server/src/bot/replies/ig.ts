@@ -14,6 +14,8 @@ export const ig: ReplyCatalog = {
   nothingToUndo: 'Enweghị ụgwọ a ga-ehichapụ.',
   chooseLanguage: "Zite otu n'ime ndị a:",
   languageChanged: "Aga m na-aza gị n'Igbo.",
+  payment: 'Echekwaghị ya. Naanị ụgwọ ka m na-ede. Dee ịkwụ ụgwọ na ngwa Jarabook.',
+  multipleDebts: "Echekwaghị ya. Zite otu aha na otu ọnụ ego n'ozi ọ bụla.",
   invalidPhone: 'Echekwaghị ya. Akara ekwentị ezighị ezi.',
   nameTooLong: (limit) => `Echekwaghị ya. Aha ahụ karịrị mkpụrụedemede ${limit}.`,
   noteTooLong: (limit) => `Echekwaghị ya. Nkọwa ahụ karịrị mkpụrụedemede ${limit}.`,

@@ -14,6 +14,8 @@ export const yo: ReplyCatalog = {
   nothingToUndo: 'Kò sí gbèsè láti parẹ́.',
   chooseLanguage: 'Ẹ fi ọ̀kan nínú ìwọ̀nyí ránṣẹ́:',
   languageChanged: 'Màá máa dá yín lóhùn ní Yorùbá.',
+  payment: 'A kò fi pamọ́. Gbèsè nìkan ni mò ń kọ sílẹ̀. Ẹ kọ ìsanwó sínú áàpù Jarabook.',
+  multipleDebts: 'A kò fi pamọ́. Ẹ fi orúkọ kan àti iye owó kan ránṣẹ́ lẹ́ẹ̀kan.',
   invalidPhone: 'A kò fi pamọ́. Nọ́ńbà fóònù kò tọ̀nà.',
   nameTooLong: (limit) => `A kò fi pamọ́. Orúkọ náà ju lẹ́tà ${limit} lọ.`,
   noteTooLong: (limit) => `A kò fi pamọ́. Àlàyé náà ju lẹ́tà ${limit} lọ.`,
