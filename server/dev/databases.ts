@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { escapeIdentifier } from 'pg';
-import { runWithClient } from '../src/database/migrations.js';
+import { runWithClient } from '../src/database/connection.js';
 
 const MAINTENANCE_DATABASE = 'postgres';
 

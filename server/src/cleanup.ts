@@ -1,6 +1,7 @@
 import { deleteExpiredPhoneCodes } from './auth/phoneCodeQueries.js';
 import { deleteExpiredSessions } from './auth/sessionQueries.js';
-import { deleteExpiredLinkCodes, deleteExpiredMessageIds } from './bot/senderQueries.js';
+import { deleteExpiredMessageIds } from './bot/messageQueries.js';
+import { deleteExpiredLinkCodes } from './bot/senderQueries.js';
 import type { Dependencies } from './dependencies.js';
 import { purgeExpiredFiles } from './media/purge.js';
 import { deleteExpiredRateLimits } from './rateLimit/queries.js';

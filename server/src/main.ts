@@ -7,7 +7,7 @@ import { createCommonDependencies, type Dependencies } from './dependencies.js';
 import { runServer } from './server.js';
 import { createKannelGateway } from './sms/kannel.js';
 import { runEntryPoint } from './startup.js';
-import { createCloudApiClient } from './whatsapp/client.js';
+import { createCloudApiClient } from './whatsapp/cloudApi.js';
 
 await runEntryPoint(async () => {
   const config = loadProductionConfig(process.env);

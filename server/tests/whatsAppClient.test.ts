@@ -1,6 +1,6 @@
 import express from 'express';
 import { describe, expect, it } from 'vitest';
-import { createCloudApiClient } from '../src/whatsapp/client.js';
+import { createCloudApiClient } from '../src/whatsapp/cloudApi.js';
 import { startHttpServer } from './helpers/resources.js';
 
 const ACCESS_TOKEN = 'system-user-token';

@@ -34,9 +34,7 @@ export async function saveBackupPage(
     throw new ApiError(
       'record_quota_exceeded',
       `An account is limited to ${MAX_ACCOUNT_RECORDS} records`,
-      {
-        rejectedIds: await findNewRecordIds(database, userId, page),
-      },
+      { rejectedIds: await findNewRecordIds(database, userId, page) },
     );
   }
   return { ok: true, serverTime: now.toISOString() };

@@ -12,11 +12,12 @@ import {
   formatSavedDebt,
 } from './formatReplies.js';
 import { issueLinkCode } from './linkService.js';
+import { recordMessageId } from './messageQueries.js';
 import { parseCommand, type Command } from './parseCommand.js';
 import type { DebtDetails } from './parseDebt.js';
 import type { ReplyCatalog } from './replies/en.js';
 import { REPLY_CATALOGS } from './replies/index.js';
-import { lockSender, recordMessageId, updateSender } from './senderQueries.js';
+import { lockSender, updateSender } from './senderQueries.js';
 
 /** Twice the 7 days for which Meta retries a delivery. */
 const MESSAGE_ID_RETENTION_SECONDS = 14 * SECONDS_PER_DAY;

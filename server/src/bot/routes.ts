@@ -1,26 +1,12 @@
-import { Router, type RequestHandler } from 'express';
-import type { Database } from '../database/connection.js';
+import { Router } from 'express';
 import type { Dependencies } from '../dependencies.js';
-import { ApiError } from '../errors.js';
-import { getBearerToken } from '../middleware/getBearerToken.js';
 import { parseJsonBody } from '../middleware/parseBody.js';
 import { limitByAddress } from '../rateLimit/limitByAddress.js';
-import { hashToken } from '../secrets.js';
 import { parseInput } from '../validation.js';
 import { deleteDebts, listDebts } from './debtQueries.js';
 import { linkSender, unlinkSender } from './linkService.js';
+import { requireBotSender } from './requireBotSender.js';
 import { botAcknowledgementSchema, botLinkRequestSchema } from './schemas.js';
-import { findSenderIdByToken } from './senderQueries.js';
-
-function requireBotSender(database: Database): RequestHandler {
-  return async (request, response, next) => {
-    const botToken = getBearerToken(request);
-    const senderId = botToken && (await findSenderIdByToken(database, hashToken(botToken)));
-    if (!senderId) throw new ApiError('invalid_bot_token', 'The bot token is missing or revoked');
-    response.locals.botSenderId = senderId;
-    next();
-  };
-}
 
 export function createBotRouter(dependencies: Dependencies): Router {
   const { database } = dependencies;

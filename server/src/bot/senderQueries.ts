@@ -1,24 +1,11 @@
 import { and, eq, gt, lte } from 'drizzle-orm';
 import { getOnlyRow, type Executor } from '../database/connection.js';
 import { DEFAULT_LANGUAGE } from '../languages.js';
-import { botMessages, botSenders } from './tables.js';
+import { botSenders } from './tables.js';
 
 type Sender = typeof botSenders.$inferSelect;
 
 const NO_LINK_CODE = { linkCodeHash: null, linkCodeExpiresAt: null };
-
-/** Returns false when the id is already recorded. */
-export async function recordMessageId(
-  executor: Executor,
-  id: string,
-  expiresAt: Date,
-): Promise<boolean> {
-  const { rowCount } = await executor
-    .insert(botMessages)
-    .values({ id, expiresAt })
-    .onConflictDoNothing();
-  return rowCount === 1;
-}
 
 /** Locks the sender's row until the transaction ends, inserting it on first contact. */
 export async function lockSender(transaction: Executor, id: string): Promise<Sender> {
@@ -60,8 +47,4 @@ export async function findSenderIdByToken(
 
 export async function deleteExpiredLinkCodes(executor: Executor, now: Date) {
   await executor.update(botSenders).set(NO_LINK_CODE).where(lte(botSenders.linkCodeExpiresAt, now));
-}
-
-export async function deleteExpiredMessageIds(executor: Executor, now: Date) {
-  await executor.delete(botMessages).where(lte(botMessages.expiresAt, now));
 }

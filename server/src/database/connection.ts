@@ -1,10 +1,11 @@
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { Pool } from 'pg';
+import { Client, Pool } from 'pg';
 import type { Logger } from 'pino';
+import { StartupError } from '../startup.js';
 import { isDatabaseUnavailable } from './errors.js';
 
-export const CONNECTION_TIMEOUT_MS = 5000;
+const CONNECTION_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 60_000;
 
 export type Database = NodePgDatabase & { $client: Pool };
@@ -49,6 +50,27 @@ export async function runTransaction<T>(
     throw error;
   } finally {
     client.release(shouldDestroyClient);
+  }
+}
+
+/** Runs `callback` on a connection outside the pool, without a query timeout. */
+export async function runWithClient<T>(
+  databaseUrl: string,
+  callback: (client: Client) => Promise<T>,
+): Promise<T> {
+  const client = new Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  await client.connect().catch(({ message, code }: NodeJS.ErrnoException) => {
+    throw new StartupError(
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${message || code}). Start it, or correct DATABASE_URL.`,
+    );
+  });
+  try {
+    return await callback(client);
+  } finally {
+    await client.end();
   }
 }
 

@@ -2,36 +2,15 @@ import { fileURLToPath } from 'node:url';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { Client } from 'pg';
+import type { Client } from 'pg';
 import { StartupError } from '../startup.js';
-import { CONNECTION_TIMEOUT_MS } from './connection.js';
+import { runWithClient } from './connection.js';
 import { getPostgresError } from './errors.js';
 
 const UNDEFINED_TABLE = '42P01';
 const migrationConfig = {
   migrationsFolder: fileURLToPath(new URL('../../migrations', import.meta.url)),
 };
-
-/** Runs `callback` on a connection outside the pool, without a query timeout. */
-export async function runWithClient<T>(
-  databaseUrl: string,
-  callback: (client: Client) => Promise<T>,
-): Promise<T> {
-  const client = new Client({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
-  await client.connect().catch(({ message, code }: NodeJS.ErrnoException) => {
-    throw new StartupError(
-      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${message || code}). Start it, or correct DATABASE_URL.`,
-    );
-  });
-  try {
-    return await callback(client);
-  } finally {
-    await client.end();
-  }
-}
 
 export function applyMigrations(databaseUrl: string): Promise<void> {
   return runWithClient(databaseUrl, async (client) => {

@@ -41,9 +41,7 @@ export function limitByAddress(
       throw new ApiError(
         'rate_limited',
         `An address is limited to ${points} requests in ${duration} s`,
-        {
-          retryAfterSeconds: Math.ceil(rejection.msBeforeNext / 1000),
-        },
+        { retryAfterSeconds: Math.ceil(rejection.msBeforeNext / 1000) },
       );
     }
     next();
