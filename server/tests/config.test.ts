@@ -7,13 +7,13 @@ const REQUIRED_VARIABLES = {
   DATABASE_URL: 'postgres://localhost/jarabook',
 };
 
-function loadWith(variables: NodeJS.ProcessEnv) {
+function loadConfig(variables: NodeJS.ProcessEnv) {
   return loadProductionConfig({ ...REQUIRED_VARIABLES, ...variables });
 }
 
 describe('loadProductionConfig', () => {
   it('defaults to loopback, Nigeria and disk, without Google or WhatsApp', () => {
-    expect(loadWith({})).toMatchObject({
+    expect(loadConfig({})).toMatchObject({
       core: { listen: { host: '127.0.0.1', port: 3000 }, smsCountries: ['NG'] },
       media: { kind: 'disk' },
       googleClientIds: [],
@@ -22,11 +22,11 @@ describe('loadProductionConfig', () => {
   });
 
   it('limits the total of SMS by default', () => {
-    expect(loadWith({}).core.smsHourlyLimit).toBe(1000);
+    expect(loadConfig({}).core.smsHourlyLimit).toBe(1000);
   });
 
   it.each(Object.keys(REQUIRED_VARIABLES))('has no default for %s', (name) => {
-    expect(() => loadWith({ [name]: '' })).toThrow(`${name}: not set`);
+    expect(() => loadConfig({ [name]: '' })).toThrow(`${name}: not set`);
   });
 
   it.each([
@@ -39,17 +39,17 @@ describe('loadProductionConfig', () => {
     ['KANNEL_URL', 'localhost'],
     ['KANNEL_URL', 'http://user:password@localhost/cgi-bin/sendsms'],
   ])('names %s when it is %s', (name, value) => {
-    expect(() => loadWith({ [name]: value })).toThrow(`${name}: `);
+    expect(() => loadConfig({ [name]: value })).toThrow(`${name}: `);
   });
 
   it.each([
     [{ S3_BUCKET: 'media' }, 'S3_ACCESS_KEY_ID'],
     [{ WHATSAPP_ACCESS_TOKEN: 'token' }, 'WHATSAPP_APP_SECRET'],
   ])('refuses %j without %s', (variables, missingName) => {
-    expect(() => loadWith(variables)).toThrow(`${missingName}: not set`);
+    expect(() => loadConfig(variables)).toThrow(`${missingName}: not set`);
   });
 
   it('reads a list in any case and spacing', () => {
-    expect(loadWith({ SMS_COUNTRIES: 'ng, GH,' }).core.smsCountries).toEqual(['NG', 'GH']);
+    expect(loadConfig({ SMS_COUNTRIES: 'ng, GH,' }).core.smsCountries).toEqual(['NG', 'GH']);
   });
 });

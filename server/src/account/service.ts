@@ -1,7 +1,7 @@
 import { isUniqueViolation } from '../database/errors.js';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../errors.js';
-import { purgeOwnerlessFiles } from '../media/purge.js';
+import { purgeOrphanedFiles } from '../media/purge.js';
 import { deleteUser, updateIdentity, type Identity } from './queries.js';
 import type { Account } from './schemas.js';
 
@@ -23,7 +23,7 @@ export async function linkIdentity(
 export async function deleteAccount(dependencies: Dependencies, userId: string) {
   await deleteUser(dependencies.database, userId);
   try {
-    await purgeOwnerlessFiles(dependencies);
+    await purgeOrphanedFiles(dependencies);
   } catch (error) {
     dependencies.logger.error({ err: error }, 'Voice file deletion deferred to the next cleanup');
   }

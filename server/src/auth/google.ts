@@ -10,8 +10,8 @@ export interface GoogleSignIn {
   getKey: JWTVerifyGetKey;
 }
 
-/** An unknown key id is the token's fault; any other failure to get the key is an outage. */
-function reportKeyOutage(getKey: JWTVerifyGetKey): JWTVerifyGetKey {
+/** An unknown `kid` means an invalid token; any other failure of `getKey` is an outage. */
+function wrapKeyFetchErrors(getKey: JWTVerifyGetKey): JWTVerifyGetKey {
   return async (header, token) => {
     try {
       return await getKey(header, token);
@@ -31,7 +31,7 @@ async function verifyIdToken(
   now: Date,
 ): Promise<JWTPayload> {
   try {
-    const { payload } = await jwtVerify(idToken, reportKeyOutage(google.getKey), {
+    const { payload } = await jwtVerify(idToken, wrapKeyFetchErrors(google.getKey), {
       algorithms: ['RS256'],
       issuer: [GOOGLE_ISSUER, 'accounts.google.com'],
       audience: google.clientIds,

@@ -4,7 +4,7 @@ import { requireUserRow } from '../account/queries.js';
 import { users } from '../account/tables.js';
 import { selectIsoInstant } from '../database/columns.js';
 import type { Executor } from '../database/connection.js';
-import { isFileOfVoiceNote } from '../media/queries.js';
+import { voiceNoteJoinCondition } from '../media/queries.js';
 import { voiceFiles } from '../media/tables.js';
 import type { BusinessProfile, Customer, Transaction, VoiceNote } from './recordSchemas.js';
 import type { BackupSummary, Collection } from './schemas.js';
@@ -80,7 +80,7 @@ export function listVoiceNotes(executor: Executor, range: KeysetRange): Promise<
       remoteKey: voiceFiles.remoteKey,
     })
     .from(voiceNotes)
-    .leftJoin(voiceFiles, and(isFileOfVoiceNote, voiceFiles.isStored));
+    .leftJoin(voiceFiles, and(voiceNoteJoinCondition, voiceFiles.isStored));
   return restrictToRange(query.$dynamic(), voiceNotes, range);
 }
 

@@ -13,8 +13,8 @@ import { createInstantColumn } from '../database/columns.js';
 import type { Language } from '../languages.js';
 import type { Transaction } from './recordSchemas.js';
 
-// Rows are keyed by user and id, so equal ids in two accounts never meet. There are no foreign
-// keys between a user's records, because pages arrive in any order.
+// Rows are keyed by user and id, so equal ids in two accounts never collide. There are no
+// foreign keys between a user's records, because pages arrive in any order.
 
 function createRecordColumns() {
   return {

@@ -23,7 +23,7 @@ export function createDatabase({ url, poolSize }: DatabaseConfig, logger: Logger
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
-    // Releases the row locks of an instance that vanished without closing its connections.
+    // Releases the row locks of an instance that crashed without closing its connections.
     idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
     keepAlive: true,
   });

@@ -3,7 +3,7 @@ import { voiceNotes } from '../backup/tables.js';
 import { getOnlyRow, type Executor } from '../database/connection.js';
 import { voiceFiles } from './tables.js';
 
-export const isFileOfVoiceNote = and(
+export const voiceNoteJoinCondition = and(
   eq(voiceFiles.userId, voiceNotes.userId),
   eq(voiceFiles.voiceNoteId, voiceNotes.id),
 );
@@ -54,12 +54,15 @@ export async function isVoiceFileOwner(
 }
 
 /** Marks for the purge each file older than `cutoff` whose note is absent or deleted before it. */
-export async function disownExpiredVoiceFiles(executor: Executor, cutoff: Date) {
+export async function markExpiredFilesForPurge(executor: Executor, cutoff: Date) {
   const retainedNote = executor
     .select({ id: voiceNotes.id })
     .from(voiceNotes)
     .where(
-      and(isFileOfVoiceNote, or(isNull(voiceNotes.deletedAt), gte(voiceNotes.deletedAt, cutoff))),
+      and(
+        voiceNoteJoinCondition,
+        or(isNull(voiceNotes.deletedAt), gte(voiceNotes.deletedAt, cutoff)),
+      ),
     );
   await executor
     .update(voiceFiles)
@@ -67,7 +70,7 @@ export async function disownExpiredVoiceFiles(executor: Executor, cutoff: Date) 
     .where(and(lt(voiceFiles.uploadedAt, cutoff), notExists(retainedNote)));
 }
 
-export async function listOwnerlessKeys(executor: Executor, limit: number): Promise<string[]> {
+export async function listOrphanedKeys(executor: Executor, limit: number): Promise<string[]> {
   const rows = await executor
     .select({ remoteKey: voiceFiles.remoteKey })
     .from(voiceFiles)

@@ -18,8 +18,8 @@ export const webhookMessageSchema = z.object({
   text: z.object({ body: z.string() }).optional(),
 });
 
-/** An emoji reaction or a notice from WhatsApp itself asks nothing, and replies are billed. */
-export const unanswerableMessageSchema = z.object({ type: z.enum(['reaction', 'system']) });
+/** Reactions and system notices get no reply: they hold no command, and replies are billed. */
+export const ignoredMessageSchema = z.object({ type: z.enum(['reaction', 'system']) });
 
 /** Messages are validated one by one, so that a malformed one does not block its batch. */
 const changeSchema = z.object({ value: z.object({ messages: z.array(z.unknown()).optional() }) });

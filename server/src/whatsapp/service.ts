@@ -1,7 +1,7 @@
 import { handleMessage, type BotMessage } from '../bot/messageService.js';
 import type { Dependencies } from '../dependencies.js';
 import type { WhatsAppAddress, WhatsAppClient } from './client.js';
-import { unanswerableMessageSchema, webhookMessageSchema, type WebhookPayload } from './schemas.js';
+import { ignoredMessageSchema, webhookMessageSchema, type WebhookPayload } from './schemas.js';
 
 interface WhatsAppMessage extends BotMessage {
   replyAddress: WhatsAppAddress;
@@ -31,7 +31,7 @@ export async function processWebhook(
   const parsedMessages = payload.entry
     .flatMap((entry) => entry.changes ?? [])
     .flatMap((change) => change.value.messages ?? [])
-    .filter((message) => !unanswerableMessageSchema.safeParse(message).success)
+    .filter((message) => !ignoredMessageSchema.safeParse(message).success)
     .map(parseMessage);
   if (parsedMessages.includes(null)) logger.warn('Skipped a malformed WhatsApp message');
 
