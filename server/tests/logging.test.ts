@@ -1,8 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { createKannelGateway } from '../src/sms/kannel.js';
 import { PHONE, startSignedIn } from './helpers/accounts.js';
 import { linkBot, SENDER } from './helpers/bot.js';
 import { buildCustomer, uploadPage } from './helpers/records.js';
+import { startHttpServer } from './helpers/resources.js';
 import { startTestServer, WEBHOOK_SECRETS } from './helpers/testServer.js';
 
 describe('the log', () => {
@@ -39,6 +41,18 @@ describe('the log', () => {
       'Ngozi',
     ];
     expect(secrets.filter((secret) => server.logLines.join().includes(secret))).toEqual([]);
+  });
+
+  it("reports a failed SMS without its code, number or Kannel's password", async () => {
+    const url = await startHttpServer((request) => request.destroy());
+    const password = 'kannel-password';
+    const smsGateway = createKannelGateway({ url, username: 'user', password, sender: 'Jarabook' });
+    const server = await startTestServer({ smsGateway });
+
+    await server.http.post('/auth/phone/request').send({ phone: PHONE }).expect(503);
+
+    expect(server.logLines.join()).toContain('sms_unavailable');
+    expect(server.logLines.join()).not.toMatch(new RegExp(`code.is|${PHONE.slice(4)}|${password}`));
   });
 
   it.each([
