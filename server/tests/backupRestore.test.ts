@@ -28,16 +28,22 @@ async function startWithLedger() {
 }
 
 describe('GET /backup/records', () => {
-  it('returns one empty page for a new account, treating empty parameters as omitted', async () => {
+  it('returns one empty page for a new account', async () => {
     const { client } = await startSignedIn();
 
-    expect((await client.get('/backup/records?cursor=&limit=')).body).toEqual({
+    expect((await client.get('/backup/records')).body).toEqual({
       transactions: [],
       voiceNotes: [],
       customers: [],
       businessProfile: null,
       nextCursor: null,
     });
+  });
+
+  it('treats empty parameters as omitted', async () => {
+    const { client, ledger } = await startWithLedger();
+
+    expect((await client.get('/backup/records?cursor=&limit=')).body).toMatchObject(ledger);
   });
 
   it.each([

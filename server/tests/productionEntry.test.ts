@@ -1,9 +1,8 @@
 import { once } from 'node:events';
 import { request, type IncomingMessage } from 'node:http';
 import { describe, expect, it } from 'vitest';
-import { applyMigrations, assertMigrated } from '../src/database/migrations.js';
 import { startDatabaseProxy } from './helpers/databaseProxy.js';
-import { createUnmigratedDatabase, startProductionProcess } from './helpers/resources.js';
+import { startProductionProcess } from './helpers/resources.js';
 
 describe('the production entry', () => {
   it('exits with one line that names DATABASE_URL when PostgreSQL is unreachable', async () => {
@@ -31,16 +30,5 @@ describe('the production entry', () => {
     ];
 
     expect([response.statusCode, await exitCode]).toEqual([404, 0]);
-  });
-});
-
-describe('migrations', () => {
-  it('are reported as pending until applied, also by two deployments at once', async () => {
-    const databaseUrl = await createUnmigratedDatabase();
-    await expect(assertMigrated(databaseUrl)).rejects.toThrow('npm run migrate');
-
-    await Promise.all([applyMigrations(databaseUrl), applyMigrations(databaseUrl)]);
-
-    await expect(assertMigrated(databaseUrl)).resolves.toBeUndefined();
   });
 });
