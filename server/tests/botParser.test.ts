@@ -104,6 +104,7 @@ describe('parseCommand', () => {
     ['amountTooLarge', `Ada ${'9'.repeat(400)}`],
     ['nameTooLong', `${'a'.repeat(61)} 3000`],
     ['noteTooLong', `Ada 3000 ${'a'.repeat(141)}`],
+    ['noteTooLong', `Ada 3000 ${'rice '.repeat(1000)}`],
     ['invalidPhone', 'Ada 3000 08012345'],
     ['invalidPhone', 'Ada 3000 0801 234 567'],
   ])('refuses with %s (case %#)', (reason, text) => {

@@ -2,8 +2,8 @@ import { LANGUAGES, type Language } from '../languages.js';
 import { parseDebt, type DebtResult } from './parseDebt.js';
 import { foldText, normalizeMessage } from './text.js';
 
-/** WhatsApp's own limit for a text message. */
-const MAX_MESSAGE_LENGTH = 4096;
+/** Well above the longest valid debt. It bounds the parsing time of one message. */
+const MAX_MESSAGE_LENGTH = 1000;
 
 export const LANGUAGE_NAMES: Record<Language, string> = {
   pcm: 'pidgin',
@@ -26,7 +26,7 @@ function isDebtList(text: string): boolean {
 }
 
 export function parseCommand(messageText: string): Command {
-  if (messageText.length > MAX_MESSAGE_LENGTH) return { kind: 'help' };
+  if (messageText.length > MAX_MESSAGE_LENGTH) return { kind: 'refusal', reason: 'noteTooLong' };
   const text = normalizeMessage(messageText);
   const [keyword, argument] = extractKeywords(text);
 
