@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { request, type IncomingMessage } from 'node:http';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, inject, it } from 'vitest';
 import { startDatabaseProxy } from './helpers/databaseProxy.js';
 import { startProductionProcess } from './helpers/resources.js';
 
@@ -13,6 +13,16 @@ describe('the production entry', () => {
 
     expect(await server.exitCode).toBe(1);
     expect(server.getOutput()).toMatch(/^Cannot connect to PostgreSQL .* DATABASE_URL\.\n$/);
+  });
+
+  it('exits with one line when a certificate file in DATABASE_URL is missing', async () => {
+    const databaseUrl = new URL(inject('databaseUrl'));
+    databaseUrl.searchParams.set('sslrootcert', 'missing.pem');
+
+    const server = await startProductionProcess({ DATABASE_URL: databaseUrl.href });
+
+    expect(await server.exitCode).toBe(1);
+    expect(server.getOutput()).toMatch(/^Cannot connect .*missing\.pem.*\n$/);
   });
 
   it('answers a request in progress after SIGTERM, then exits', async () => {

@@ -53,20 +53,29 @@ export async function runTransaction<T>(
   }
 }
 
+async function connectClient(databaseUrl: string): Promise<Client> {
+  try {
+    // The constructor throws too: it reads the certificate files that `databaseUrl` names.
+    const client = new Client({
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    });
+    await client.connect();
+    return client;
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new StartupError(
+      `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host} (${message || code}). Start it, or correct DATABASE_URL.`,
+    );
+  }
+}
+
 /** Runs `callback` on a connection outside the pool, without a query timeout. */
 export async function runWithClient<T>(
   databaseUrl: string,
   callback: (client: Client) => Promise<T>,
 ): Promise<T> {
-  const client = new Client({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
-  await client.connect().catch(({ message, code }: NodeJS.ErrnoException) => {
-    throw new StartupError(
-      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${message || code}). Start it, or correct DATABASE_URL.`,
-    );
-  });
+  const client = await connectClient(databaseUrl);
   try {
     return await callback(client);
   } finally {
