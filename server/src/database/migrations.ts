@@ -4,7 +4,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { Client } from 'pg';
 import { StartupError } from '../startup.js';
-import { runWithClient } from './connection.js';
+import { getOnlyRow, runWithClient } from './connection.js';
 import { getPostgresError } from './errors.js';
 
 const UNDEFINED_TABLE = '42P01';
@@ -12,8 +12,19 @@ const migrationConfig = {
   migrationsFolder: fileURLToPath(new URL('../../migrations', import.meta.url)),
 };
 
+/** With another encoding, every backup page that holds a letter such as ọ would fail. */
+async function assertUnicodeEncoding(client: Client) {
+  const { rows } = await client.query<{ server_encoding: string }>('show server_encoding');
+  const encoding = getOnlyRow(rows).server_encoding;
+  // SQL_ASCII, the default under the C locale, stores UTF-8 bytes unchanged.
+  if (encoding !== 'UTF8' && encoding !== 'SQL_ASCII') {
+    throw new StartupError(`The database at DATABASE_URL must use UTF8, but uses ${encoding}.`);
+  }
+}
+
 export function applyMigrations(databaseUrl: string): Promise<void> {
   return runWithClient(databaseUrl, async (client) => {
+    await assertUnicodeEncoding(client);
     // Serializes concurrent deployments. Closing the connection releases the lock.
     await client.query("select pg_advisory_lock(hashtext('jarabook_migrations'))");
     await migrate(drizzle(client), migrationConfig);
