@@ -21,6 +21,8 @@ const entryFieldsSchema = amountFormSchema.extend({
   /** Null means the time of the save. */
   occurredAt: z.number().nullable(),
   source: z.enum(TRANSACTION_SOURCES),
+  /** The quick note as typed. It is not saved, but it is input that leaving would lose. */
+  noteText: z.string(),
 });
 
 export type EntryFormValues = z.input<typeof entryFieldsSchema>;
@@ -72,6 +74,7 @@ export function createBlankEntryValues(type: EntryType): EntryFormValues {
     dueDate: null,
     occurredAt: null,
     source: 'manual',
+    noteText: '',
   };
 }
 

@@ -46,11 +46,13 @@ export function useFormSubmit<Input extends FieldValues, Output>(
     });
   });
 
+  function markSaved() {
+    isSavedRef.current = true;
+  }
+
   async function saveValidValues(values: Output) {
     try {
-      await saveValues(values, () => {
-        isSavedRef.current = true;
-      });
+      await saveValues(values, markSaved);
     } catch (error) {
       if (error instanceof LedgerError) {
         const fieldName = errorFields[error.code];
@@ -64,5 +66,5 @@ export function useFormSubmit<Input extends FieldValues, Output>(
     if (isSavedRef.current) return;
     await form.handleSubmit(saveValidValues, () => haptics.playEffect('error'))();
   });
-  return { submit, isSubmitting };
+  return { submit, isSubmitting, markSaved };
 }

@@ -16,6 +16,7 @@ import { translateFieldError } from '../../i18n/errorMessages';
 import { useRuntime } from '../../providers/runtime';
 import type { Tone } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
 import { FittedText } from '../ui/FittedText';
 import { IconButton } from '../ui/IconButton';
 import { InlineError } from '../ui/InlineError';
@@ -23,8 +24,14 @@ import { InlineError } from '../ui/InlineError';
 /** The end of a long calculation is the part that is being typed. */
 const VISIBLE_EXPRESSION_LENGTH = 26;
 
+interface Props {
+  tone: Tone;
+  /** Asks the merchant to check what a quick note filled in. */
+  isFromNote?: boolean;
+}
+
 /** Shows the keypad's amount and its error. A tap brings the keypad back from a text field. */
-export function AmountField({ tone }: { tone: Tone }) {
+export function AmountField({ tone, isFromNote = false }: Props) {
   const { t } = useTranslation();
   const { readClipboardText } = useRuntime();
   const isShortScreen = useIsShortScreen();
@@ -50,6 +57,7 @@ export function AmountField({ tone }: { tone: Tone }) {
 
   return (
     <View className="items-center px-4 py-1">
+      {isFromNote && !error && <Badge tone="brand" label={t('notes.review')} />}
       <View className="-mx-3 flex-row items-end self-stretch pl-12">
         <Pressable
           role="button"

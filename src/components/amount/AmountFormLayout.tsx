@@ -13,6 +13,7 @@ interface Props extends PropsWithChildren {
   header: ReactNode;
   aboveAmount?: ReactNode;
   tone: Tone;
+  isFromNote?: boolean;
   saveButton: ReactNode;
 }
 
@@ -20,7 +21,8 @@ interface Props extends PropsWithChildren {
  * A screen whose amount and Save button never leave. The fields between them scroll, and the
  * system keyboard takes the keypad's space while a text field has focus.
  */
-export function AmountFormLayout({ header, aboveAmount, tone, saveButton, children }: Props) {
+export function AmountFormLayout(props: Props) {
+  const { header, aboveAmount, tone, isFromNote, saveButton, children } = props;
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const spacing = useIsShortScreen() ? 8 : 12;
@@ -38,7 +40,7 @@ export function AmountFormLayout({ header, aboveAmount, tone, saveButton, childr
       {header}
       {aboveAmount}
       <View className="grow justify-center">
-        <AmountField tone={tone} />
+        <AmountField tone={tone} isFromNote={isFromNote} />
       </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"

@@ -5,6 +5,7 @@ import { CategorySelect } from './CategorySelect';
 import { CreditTermsChips } from './CreditTermsChips';
 import { CustomerField } from './CustomerField';
 import { EntryHeader } from './EntryHeader';
+import { EntryNoteBar } from './EntryNoteBar';
 import { EntrySaveButton } from './EntrySaveButton';
 import { ItemChips } from './ItemChips';
 import { ItemFields } from './ItemFields';
@@ -25,20 +26,25 @@ interface Props {
 
 export function EntryForm({ mode, defaultValues, onSave }: Props) {
   const form = useForm({ defaultValues, resolver: zodResolver(entryFormSchema) });
-  const { submit, isSubmitting } = useFormSubmit(form, onSave, { customer_ambiguous: 'customer' });
-  const type = useWatch({ control: form.control, name: 'type' });
+  const { submit, isSubmitting, markSaved } = useFormSubmit(form, onSave, {
+    customer_ambiguous: 'customer',
+  });
+  const [type, source] = useWatch({ control: form.control, name: ['type', 'source'] });
   const { tone } = KIND_APPEARANCES[type];
   const isCreditSale = type === 'credit_sale';
+  const isFromNote = source === 'note';
 
   return (
     <FormProvider {...form}>
       <AmountFormLayout
         header={<EntryHeader mode={mode} />}
+        aboveAmount={mode === 'new' && <EntryNoteBar markSaved={markSaved} />}
         tone={tone}
+        isFromNote={isFromNote}
         saveButton={<EntrySaveButton tone={tone} isBusy={isSubmitting} onPress={submit} />}
       >
         {isCreditSale && <CustomerField />}
-        <ItemChips type={type} />
+        {!isFromNote && <ItemChips type={type} />}
         <ItemFields type={type} />
         <ChipRow>
           {type === 'expense' && <CategorySelect />}

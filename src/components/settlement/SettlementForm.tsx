@@ -27,6 +27,7 @@ export interface SettlementFormProps {
   /** Defaults to the stored amount, or else to the whole balance. */
   initialAmountKobo?: number;
   initialPaymentMethod?: PaymentMethod;
+  isFromNote?: boolean;
   onChangeCustomer?: () => void;
   onSave: SaveValues<SettlementDraft>;
 }
@@ -64,6 +65,7 @@ export function SettlementForm(props: SettlementFormProps) {
         }
         aboveAmount={<SettlementCustomerCard customer={customer} onPress={onChangeCustomer} />}
         tone={tone}
+        isFromNote={props.isFromNote}
         saveButton={
           <Button
             icon="checkmark"

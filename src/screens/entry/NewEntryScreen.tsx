@@ -5,6 +5,7 @@ import { Screen } from '../../components/ui/Screen';
 import type { EntryDraft } from '../../domain/drafts';
 import { createBlankEntryValues } from '../../domain/entryForm';
 import { formatNaira } from '../../domain/money';
+import { emitNoteSaved } from '../../hooks/useNoteSaved';
 import { useSavedToast } from '../../hooks/useSavedToast';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../providers/runtime';
@@ -18,6 +19,7 @@ export function NewEntryScreen({ navigation, route: { params } }: StackScreenPro
   async function handleSave(draft: EntryDraft, markSaved: () => void) {
     const result = await saveEntry(runtime, draft);
     markSaved();
+    if (draft.source === 'note') emitNoteSaved();
     navigation.goBack();
     const amount = formatNaira(draft.amountKobo);
     showSavedToast(t(`entry.saved.${draft.type}`, { amount }), result);

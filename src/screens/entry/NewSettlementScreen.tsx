@@ -6,6 +6,7 @@ import { Screen } from '../../components/ui/Screen';
 import type { SettlementDraft } from '../../domain/drafts';
 import { formatNaira } from '../../domain/money';
 import { useFormatters } from '../../hooks/useFormatters';
+import { emitNoteSaved } from '../../hooks/useNoteSaved';
 import { useSavedToast } from '../../hooks/useSavedToast';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../providers/runtime';
@@ -21,6 +22,7 @@ export function NewSettlementScreen({ navigation, route }: StackScreenProps<'New
   async function handleSave(draft: SettlementDraft, markSaved: () => void) {
     const result = await saveSettlement(runtime, { ...draft, source });
     markSaved();
+    if (source === 'note') emitNoteSaved();
     navigation.popTo('CustomerDetail', { customerId: draft.customerId });
     const amount = formatNaira(draft.amountKobo);
     const balance = formatBalance(result.balanceKobo);
@@ -41,6 +43,7 @@ export function NewSettlementScreen({ navigation, route }: StackScreenProps<'New
           customerId={customerId}
           initialAmountKobo={amountKobo}
           initialPaymentMethod={paymentMethod}
+          isFromNote={source === 'note'}
           onChangeCustomer={kind === 'payment' ? changeCustomer : undefined}
           onSave={handleSave}
         />

@@ -1,0 +1,34 @@
+import { expect, test } from './support/fixtures';
+
+async function suggestNote(app, text) {
+  await app.typeText('Quick note', text);
+  await app.pressControl('Suggest');
+}
+
+test('check 5: a note fills the form on a small phone and saves nothing', async ({ app }) => {
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.pressControl('Money In');
+
+  await suggestNote(app, '3 tins milk for Bola 4500');
+
+  await expect(app.getControl('Credit sale', 'radio')).toBeChecked();
+  await expect(app.getControl('Amount ₦4,500')).toBeInViewport({ ratio: 1 });
+  await expect(app.getControl('Quantity', 'textbox')).toHaveValue('3');
+  await expect(app.getControl('Customer’s name', 'textbox')).toHaveValue('Bola');
+  await expect(app.getControl('Customer’s name', 'textbox')).toBeInViewport({ ratio: 1 });
+  await expect(app.getControl('Save ₦4,500')).toBeInViewport({ ratio: 1 });
+  await app.pressControl('Back');
+  await app.pressControl('Discard');
+  await expect(app.page.getByText('No records today')).toBeVisible();
+});
+
+test('a payment note on Home lowers the balance and clears the bar', async ({ app }) => {
+  await app.saveEntry('Credit sale', '3000', 'Ada');
+
+  await suggestNote(app, 'Ada don pay 1k');
+  await app.pressControl('Save payment');
+
+  await expect(app.getFigure('Owes you ₦2,000')).toBeVisible();
+  await app.pressControl('Back');
+  await expect(app.getControl('Quick note', 'textbox')).toHaveValue('');
+});
