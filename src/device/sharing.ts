@@ -29,11 +29,11 @@ export const sharing: Sharing = {
 
   async shareFile({ fileName, mimeType, chunks }) {
     const file = new File(getSharedDirectory(), fileName);
-    file.create({ intermediates: true, overwrite: true });
     try {
+      file.create({ intermediates: true, overwrite: true });
       for await (const chunk of chunks) file.write(chunk, { append: true });
     } catch (error) {
-      file.delete();
+      if (file.exists) file.delete();
       throw translateStorageError(error);
     }
     await shareAsync(file.uri, { mimeType });
