@@ -55,3 +55,13 @@ export const PAGE_SIZE = 50;
 export function createPage<Row>(rows: Row[], limit: number): Page<Row> {
   return { rows, nextCursor: rows[limit - 1] ?? null };
 }
+
+export function addTotals(parts: Totals[]): Totals {
+  const sumField = (field: keyof Totals) => parts.reduce((sum, part) => sum + part[field], 0);
+  return {
+    rowCount: sumField('rowCount'),
+    inKobo: sumField('inKobo'),
+    outKobo: sumField('outKobo'),
+    netKobo: sumField('netKobo'),
+  };
+}

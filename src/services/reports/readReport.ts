@@ -7,6 +7,7 @@ import {
 import { selectTotals, selectTotalsByRange } from '../../database/totals';
 import type { SqlConnection } from '../../device/sqlConnection';
 import { isInRange } from '../../domain/dates';
+import { addTotals } from '../../domain/listing';
 import { PAYMENT_METHODS } from '../../domain/records';
 import {
   getComparisonRange,
@@ -25,15 +26,17 @@ export async function readReport(
 ): Promise<Report> {
   const range = getPeriodRange(period, date);
   const comparisonRange = getComparisonRange(period, date, now);
+  const buckets = await selectTotalsByRange(connection, splitIntoBuckets(period, range));
   const methods = await selectTotalsByMethod(connection, range);
 
   return {
     period,
     range,
     isCurrent: isInRange(now, range),
-    totals: await selectTotals(connection, { range }),
+    // The buckets cover the range, so adding them saves a second scan of its rows.
+    totals: addTotals(buckets),
     previousTotals: await selectTotals(connection, { range: comparisonRange }),
-    buckets: await selectTotalsByRange(connection, splitIntoBuckets(period, range)),
+    buckets,
     methods: PAYMENT_METHODS.flatMap((method) => methods.filter((row) => row.method === method)),
     credit: await selectCreditTotals(connection, range),
     categories: await selectCategoryTotals(connection, range),
