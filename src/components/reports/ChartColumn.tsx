@@ -38,7 +38,7 @@ export function ChartColumn({ period, bucket, plotHeight, onPress }: Props) {
         variant="caption"
         weight={hasRecords ? 'medium' : 'regular'}
         color={hasRecords ? 'secondary' : 'hint'}
-        maxFontSizeMultiplier={1.1}
+        maxFontSizeMultiplier={1}
         className="text-center"
       >
         {axisLabel}
