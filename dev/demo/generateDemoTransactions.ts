@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 
 import { createRandom } from './random';
-import { EXPENSES, GOODS } from './shopData';
+import { EXPENSES, GOODS, type DemoCustomer } from './shopData';
 import { getDayStart } from '../../src/domain/dates';
 import { KOBO_PER_NAIRA } from '../../src/domain/money';
 import type { TransactionFields } from '../../src/domain/records';
@@ -16,20 +16,32 @@ const CREDIT_CHANCE = 0.09;
 type DemoRow = Partial<TransactionFields> & Pick<TransactionFields, 'type' | 'amount'>;
 type Random = ReturnType<typeof createRandom>;
 
-interface DemoCustomer {
-  id: string;
-  paymentChance: number;
-}
+type StoredCustomer = DemoCustomer & { id: string };
+
+const ROW_DEFAULTS = {
+  description: '',
+  quantity: null,
+  category: null,
+  paymentMethod: null,
+  customerId: null,
+  voiceNoteId: null,
+  source: 'manual',
+} as const;
 
 /** Returns three months of trading up to `now`, oldest first. */
 export function generateDemoTransactions(
-  customers: DemoCustomer[],
+  customers: StoredCustomer[],
   now: number,
 ): Omit<TransactionFields, 'id'>[] {
   const random = createRandom(SEED);
   const accounts = customers.map((customer) => ({ ...customer, balanceKobo: 0 }));
 
-  return Array.from({ length: DAY_COUNT }, (_item, dayIndex) => {
+  const openingBalances = customers.flatMap(createOpeningBalances).map((row) => ({
+    ...ROW_DEFAULTS,
+    occurredAt: subDays(now, DAY_COUNT).getTime(),
+    ...row,
+  }));
+  const tradingRows = Array.from({ length: DAY_COUNT }, (_item, dayIndex) => {
     const rows = [
       ...createExpenses(dayIndex),
       ...accounts.flatMap((account) => createPayments(account, random)),
@@ -41,20 +53,22 @@ export function generateDemoTransactions(
     const intervalMs = (closesAt - opensAt) / rows.length;
 
     return rows.map((row, index) => ({
-      description: '',
-      quantity: null,
-      category: null,
-      paymentMethod: null,
-      customerId: null,
-      voiceNoteId: null,
-      source: 'manual' as const,
+      ...ROW_DEFAULTS,
       occurredAt: Math.floor(opensAt + (index + random.getFraction()) * intervalMs),
       ...row,
     }));
   }).flat();
+  return [...openingBalances, ...tradingRows];
 }
 
-type Account = DemoCustomer & { balanceKobo: number };
+/** `balanceKobo` leaves out an opening balance, which therefore stays unpaid. */
+type Account = StoredCustomer & { balanceKobo: number };
+
+function createOpeningBalances({ id, openingBalance }: StoredCustomer): DemoRow[] {
+  if (openingBalance === undefined) return [];
+  const amount = openingBalance * KOBO_PER_NAIRA;
+  return [{ type: 'credit_sale', source: 'opening_balance', amount, customerId: id }];
+}
 
 function createExpenses(dayIndex: number): DemoRow[] {
   return EXPENSES.filter(({ intervalDays }) => dayIndex % intervalDays === 0).map(

@@ -1,3 +1,4 @@
+import type { Language } from '../../src/domain/languages';
 import type { ExpenseCategory } from '../../src/domain/records';
 
 // An invented provisions shop. Prices are in naira.
@@ -42,14 +43,37 @@ export const EXPENSES: RecurringExpense[] = [
   { description: 'Shop rent', category: 'rent', price: 35000, intervalDays: 30 },
 ];
 
-/** `paymentChance` is the probability that the customer pays something on a given day. */
-export const CUSTOMERS = [
-  { name: 'Ada Okafor', phone: '+2348012345678', paymentChance: 0.25 },
-  { name: 'Alhaji Musa', phone: '+2348030002233', paymentChance: 0.06 },
-  { name: 'Mama Nkechi', phone: '+2347060003344', paymentChance: 0.1 },
+export interface DemoCustomer {
+  name: string;
+  phone: string | null;
+  /** The probability that the customer pays something on a given day. */
+  paymentChance: number;
+  language?: Language;
+  /** A debt from the paper book. */
+  openingBalance?: number;
+  /** The due date, in days from today. */
+  dueInDays?: number;
+}
+
+export const CUSTOMERS: DemoCustomer[] = [
+  {
+    name: 'Ada Okafor',
+    phone: '+2348012345678',
+    paymentChance: 0.25,
+    openingBalance: 7500,
+    dueInDays: 6,
+  },
+  {
+    name: 'Alhaji Musa',
+    phone: '+2348030002233',
+    paymentChance: 0.06,
+    language: 'ha',
+    openingBalance: 15000,
+  },
+  { name: 'Mama Nkechi', phone: '+2347060003344', paymentChance: 0.1, language: 'ig' },
   { name: 'Bola', phone: null, paymentChance: 0.3 },
   { name: 'Emeka', phone: '+2349050004455', paymentChance: 0.35 },
-  { name: 'Ìyá Basira', phone: '+2348100005566', paymentChance: 0.6 },
+  { name: 'Ìyá Basira', phone: '+2348100005566', paymentChance: 0.6, language: 'yo' },
   { name: 'Ọláyínká', phone: null, paymentChance: 0.2 },
   { name: 'Ɗanjuma', phone: '+2348090006677', paymentChance: 0.08 },
 ];

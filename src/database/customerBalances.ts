@@ -28,10 +28,10 @@ async function recomputeMatchingBalances(connection: SqlConnection, condition: S
       SELECT
         coalesce(sum(balanceChange), 0),
         max(occurredAt) FILTER (WHERE runningBalance > 0 AND runningBalance <= balanceChange),
-        max(occurredAt) FILTER (WHERE type = 'credit_sale'),
+        max(occurredAt) FILTER (WHERE type = 'credit_sale' AND source <> 'opening_balance'),
         max(occurredAt) FILTER (WHERE type = 'payment')
       FROM (
-        SELECT occurredAt, type, balanceChange,
+        SELECT occurredAt, type, source, balanceChange,
           sum(balanceChange) OVER (ORDER BY ${OLDEST_FIRST} ROWS UNBOUNDED PRECEDING) AS runningBalance
         FROM transactions WHERE customerId = customers.id AND deletedAt IS NULL
       )

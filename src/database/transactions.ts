@@ -37,6 +37,18 @@ export async function selectLastOccurrence(
   return row.occurredAt;
 }
 
+/** Returns the kobo paid together with a credit sale. A deposit has the timestamps of its sale. */
+export async function selectDepositAmount(
+  connection: SqlConnection,
+  { customerId, occurredAt, createdAt }: Transaction,
+): Promise<number> {
+  const [deposit] = await connection.selectRows<{ amount: number }>(sql`
+    SELECT amount FROM transactions
+    WHERE customerId = ${customerId} AND deletedAt IS NULL AND type = 'payment'
+      AND occurredAt = ${occurredAt} AND createdAt = ${createdAt}`);
+  return deposit?.amount ?? 0;
+}
+
 export async function insertTransaction(
   connection: SqlConnection,
   fields: TransactionFields,
@@ -78,4 +90,16 @@ export async function setTransactionDeleted(
   await connection.runStatement(sql`
     UPDATE transactions SET deletedAt = ${isDeleted ? now : null}, ${markChanged(now)}
     WHERE id = ${id}`);
+}
+
+/** Moves deleted rows too, so that one which is brought back joins the target's ledger. */
+export async function moveTransactions(
+  connection: SqlConnection,
+  sourceCustomerId: string,
+  targetCustomerId: string,
+  now: number,
+): Promise<void> {
+  await connection.runStatement(sql`
+    UPDATE transactions SET customerId = ${targetCustomerId}, ${markChanged(now)}
+    WHERE customerId = ${sourceCustomerId}`);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { customerNameSchema, optionalPhoneSchema } from './validation';
+import { customerNameSchema, optionalPhoneSchema, phoneSchema } from './validation';
 
 export const customerFormSchema = z.object({
   name: customerNameSchema,
@@ -9,3 +9,8 @@ export const customerFormSchema = z.object({
 
 export type CustomerFormValues = z.input<typeof customerFormSchema>;
 export type CustomerDetails = z.output<typeof customerFormSchema>;
+
+/** A reminder can go without a number, because the messaging app then asks for the recipient. */
+export const reminderFormSchema = z.object({ phone: optionalPhoneSchema });
+
+export const callFormSchema = z.object({ phone: phoneSchema });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { isLedgerErrorCode, LedgerError, type LedgerErrorCode } from './errors';
-import { MAX_AMOUNT_KOBO, MIN_AMOUNT_KOBO } from './money';
+import { MAX_AMOUNT_KOBO, MIN_AMOUNT_KOBO, parseNaira } from './money';
 import { parsePhone } from './phone';
 import { countCharacters, normalizeText } from './text';
 
@@ -29,6 +29,19 @@ function createAmountSchema(minimumKobo: number) {
 
 export const amountSchema = createAmountSchema(MIN_AMOUNT_KOBO);
 
+/** Converts an amount typed in a text field to kobo. */
+export const amountTextSchema = z
+  .string()
+  .trim()
+  .min(1, 'amount_missing')
+  .transform((text, context) => {
+    const parsed = parseNaira(text);
+    if (parsed.ok) return parsed.amountKobo;
+    context.addIssue(parsed.code);
+    return z.NEVER;
+  })
+  .pipe(amountSchema);
+
 /** A balance below the entry minimum can be settled in full; otherwise it could never reach zero. */
 export function createSettlementAmountSchema(limitKobo: number) {
   return limitKobo > 0 && limitKobo < MIN_AMOUNT_KOBO
@@ -55,6 +68,8 @@ export const optionalPhoneSchema = z
   .overwrite(normalizeText)
   .refine((text) => text === '' || parsePhone(text) !== null, 'phone_invalid')
   .transform(parsePhone);
+
+export const phoneSchema = optionalPhoneSchema.pipe(z.string('phone_invalid'));
 
 /** Returns the parsed value, or throws the first issue as a LedgerError. */
 export function validateInput<Output, Input>(

@@ -6,6 +6,7 @@ import {
   selectCustomerSuggestions,
   selectDebtors,
 } from '../database/customers';
+import { selectOpeningBalanceSummary } from '../database/openingBalances';
 import { summarizeDebts } from '../domain/debtSummary';
 import { useSetting } from '../providers/SettingsProvider';
 import { useToday } from '../providers/TodayProvider';
@@ -46,4 +47,8 @@ export function useDebtSummary() {
   return useLedgerQuery(['debtSummary', today, debtAlertDays], async (connection) =>
     summarizeDebts(await selectDebtors(connection), debtAlertDays, today),
   );
+}
+
+export function useOpeningBalanceSummary() {
+  return useLedgerQuery(['openingBalanceSummary'], selectOpeningBalanceSummary);
 }

@@ -4,6 +4,8 @@
  */
 export function createLedgerModel() {
   const rows = [];
+  const dueDates = new Map();
+  const profile = { name: null, phone: null, paymentInstructions: null };
 
   function sumAmounts(kinds, isMatch) {
     return rows
@@ -11,12 +13,35 @@ export function createLedgerModel() {
       .reduce((total, row) => total + row.amount, 0);
   }
 
-  function getBalance(name, excludedRow = null) {
-    const isMatch = (row) => row.name === name && row !== excludedRow;
+  function sumBalance(isMatch) {
     return (
       sumAmounts(['credit_sale', 'opening_balance', 'refund'], isMatch) -
       sumAmounts(['payment', 'write_off'], isMatch)
     );
+  }
+
+  function getBalance(name, excludedRow = null) {
+    return sumBalance((row) => row.name === name && row !== excludedRow);
+  }
+
+  function getClosingBalance(name, day) {
+    return sumBalance((row) => row.name === name && row.day <= day);
+  }
+
+  function mergeCustomers(sourceName, targetName) {
+    for (const row of rows) {
+      if (row.name === sourceName) row.name = targetName;
+    }
+    const sourceDate = dueDates.get(sourceName);
+    const targetDate = dueDates.get(targetName);
+    if (sourceDate && (!targetDate || sourceDate < targetDate))
+      dueDates.set(targetName, sourceDate);
+  }
+
+  function clearSettledDueDates() {
+    for (const name of dueDates.keys()) {
+      if (getBalance(name) <= 0) dueDates.delete(name);
+    }
   }
 
   /** Whether `row` may be stored, in place of `replacedRow` when that is given. */
@@ -33,5 +58,15 @@ export function createLedgerModel() {
     return { inKobo, outKobo, netKobo: inKobo - outKobo };
   }
 
-  return { rows, getBalance, isAllowed, getDayTotals };
+  return {
+    rows,
+    dueDates,
+    profile,
+    getBalance,
+    getClosingBalance,
+    mergeCustomers,
+    clearSettledDueDates,
+    isAllowed,
+    getDayTotals,
+  };
 }

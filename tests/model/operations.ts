@@ -1,9 +1,14 @@
 import fc from 'fast-check';
 
+import { mergeCustomers } from '../../src/services/customers/mergeCustomers';
+import { addCustomer, saveDueDate } from '../../src/services/customers/saveCustomer';
 import { deleteTransaction, undeleteTransaction } from '../../src/services/ledger/deletion';
 import { editEntry } from '../../src/services/ledger/editEntry';
+import { saveBusinessProfile } from '../../src/services/ledger/saveBusinessProfile';
 import { saveEntry } from '../../src/services/ledger/saveEntry';
+import { saveOpeningBalance } from '../../src/services/ledger/saveOpeningBalance';
 import { editSettlement, saveSettlement } from '../../src/services/ledger/settlements';
+import { undoSave } from '../../src/services/ledger/undoSave';
 import { parseLocalTime } from '../helpers/time';
 
 // Each operation changes the real ledger and the model alike. `state` is
@@ -18,7 +23,7 @@ const SETTLEMENT_KINDS = ['payment', 'write_off', 'refund'];
 function buildDraft({ customerIds }, { kind, amount, name, day, time }) {
   const customerId = customerIds.get(name);
   return {
-    type: kind,
+    type: kind === 'opening_balance' ? 'credit_sale' : kind,
     kind,
     amountKobo: amount,
     occurredAt: parseLocalTime(`${day} ${time}`),
@@ -53,7 +58,7 @@ async function editRow(state, input) {
   const row = pickRow(state, input, false);
   if (!row) return;
   // An entry may change its type and customer. A settlement keeps both.
-  const isEntry = ENTRY_KINDS.includes(row.kind);
+  const isEntry = !SETTLEMENT_KINDS.includes(row.kind);
   const edited =
     isEntry && ENTRY_KINDS.includes(input.kind)
       ? input
@@ -78,19 +83,99 @@ async function undeleteRow(state, input) {
   if (await expectOutcome(write, state.model.isAllowed(row))) row.isDeleted = false;
 }
 
-const OPERATIONS = { addRow, editRow, deleteRow, undeleteRow };
+function buildDepositDraft(state, input) {
+  const deposit = {
+    amountKobo: Math.min(input.depositAmount, input.amount),
+    paymentMethod: 'cash',
+  };
+  return {
+    ...buildDraft(state, { ...input, kind: 'credit_sale' }),
+    deposit,
+    dueDate: input.dueDate,
+  };
+}
+
+async function addSaleWithDeposit(state, input) {
+  const draft = buildDepositDraft(state, input);
+  const [saleId, depositId] = (await saveEntry(state.ledger, draft)).transactionIds;
+  const row = { ...input, isDeleted: false };
+  state.model.rows.push(
+    { ...row, id: saleId, kind: 'credit_sale' },
+    { ...row, id: depositId, kind: 'payment', amount: draft.deposit.amountKobo },
+  );
+  if (input.dueDate) state.model.dueDates.set(input.name, input.dueDate);
+}
+
+/** The model stays as it is, because an undone save must leave no effect. */
+async function undoSaleWithDeposit(state, input) {
+  await undoSave(state.ledger, await saveEntry(state.ledger, buildDepositDraft(state, input)));
+}
+
+async function addOpeningBalance(state, input) {
+  const { customer, amountKobo, occurredAt } = buildDraft(state, input);
+  state.ledger.clock.now = occurredAt;
+  const result = await saveOpeningBalance(state.ledger, { customer, amountKobo, phone: null });
+  const [id] = result.transactionIds;
+  state.model.rows.push({ ...input, id, kind: 'opening_balance', isDeleted: false });
+}
+
+async function setDueDate({ ledger, model, customerIds }, { name, dueDate }) {
+  await saveDueDate(ledger, customerIds.get(name), dueDate);
+  model.dueDates.set(name, dueDate);
+}
+
+/** A new customer takes the source's name, so that later operations can still use it. */
+async function mergeTwoCustomers({ ledger, model, customerIds }, { name, targetName }) {
+  if (name === targetName) return;
+  const ids = { sourceId: customerIds.get(name), targetId: customerIds.get(targetName) };
+  await mergeCustomers(ledger, ids);
+  model.mergeCustomers(name, targetName);
+  customerIds.set(name, await addCustomer(ledger, { name, phone: null }));
+}
+
+async function saveProfile({ ledger, model }, { profile }) {
+  await saveBusinessProfile(ledger, profile);
+  Object.assign(model.profile, profile);
+}
+
+const OPERATIONS = {
+  addRow,
+  editRow,
+  deleteRow,
+  undeleteRow,
+  addSaleWithDeposit,
+  undoSaleWithDeposit,
+  addOpeningBalance,
+  setDueDate,
+  mergeTwoCustomers,
+  saveProfile,
+};
+
+// Round amounts make exact settlements common.
+const amountArbitrary = fc.oneof(
+  fc.constantFrom(1_00, 500_00, 1_000_00),
+  fc.integer({ min: 1_00, max: 1e10 }),
+);
 
 export const operationArbitrary = fc.record({
   operation: fc.oneof(fc.constant('addRow'), fc.constantFrom(...Object.keys(OPERATIONS))),
   kind: fc.constantFrom(...ENTRY_KINDS, 'credit_sale', ...SETTLEMENT_KINDS),
-  // Round amounts make exact settlements common.
-  amount: fc.oneof(fc.constantFrom(1_00, 500_00, 1_000_00), fc.integer({ min: 1_00, max: 1e10 })),
+  amount: amountArbitrary,
+  depositAmount: amountArbitrary,
   name: fc.constantFrom(...NAMES),
+  targetName: fc.constantFrom(...NAMES),
+  dueDate: fc.constantFrom(null, '2027-01-15', '2027-02-01'),
   day: fc.constantFrom(...DAYS),
   time: fc.constantFrom('00:00', '00:30', '14:00', '23:59:59.999'),
   rowIndex: fc.nat(),
+  profile: fc.record({
+    name: fc.constantFrom(null, 'Ngozi Provisions', 'Ṣadé & Ọmọ'),
+    phone: fc.constantFrom(null, '+2348030001122', '+233241234567'),
+    paymentInstructions: fc.constantFrom(null, '0123456789 (Sample Bank)'),
+  }),
 });
 
-export function applyOperation(state, input) {
-  return OPERATIONS[input.operation](state, input);
+export async function applyOperation(state, input) {
+  await OPERATIONS[input.operation](state, input);
+  state.model.clearSettledDueDates();
 }

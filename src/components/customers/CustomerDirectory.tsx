@@ -11,6 +11,7 @@ import {
 import type { Customer } from '../../domain/records';
 import { useSetting } from '../../providers/SettingsProvider';
 import { useToday } from '../../providers/TodayProvider';
+import { AddOpeningBalancesButton } from '../openingBalances/AddOpeningBalancesButton';
 import { ChipRow } from '../ui/ChipRow';
 import { NoMatchView } from '../ui/NoMatchView';
 import { OptionChips } from '../ui/OptionChips';
@@ -46,6 +47,7 @@ export function CustomerDirectory({ customers, filter, onChangeFilter }: Props) 
           key={filter}
           customers={groups[filter]}
           detail="activity"
+          footer={<AddOpeningBalancesButton />}
           onPress={({ id }) => navigation.navigate('CustomerDetail', { customerId: id })}
         />
       )}

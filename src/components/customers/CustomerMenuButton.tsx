@@ -12,12 +12,26 @@ export function CustomerMenuButton({ customer }: { customer: Customer }) {
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const { run: deleteCustomer } = useDeleteCustomer(customer, navigation.goBack);
+  const customerId = customer.id;
 
+  const writeOffItem: MenuItem = {
+    icon: 'cut',
+    title: t('ledger.actions.write_off'),
+    subtitle: t('customers.writeOffHint'),
+    onPress: () => navigation.navigate('NewSettlement', { kind: 'write_off', customerId }),
+  };
   const items: MenuItem[] = [
     {
       icon: 'create',
       title: t('customers.edit'),
-      onPress: () => navigation.navigate('EditCustomer', { customerId: customer.id }),
+      onPress: () => navigation.navigate('EditCustomer', { customerId }),
+    },
+    ...(customer.balance > 0 ? [writeOffItem] : []),
+    {
+      icon: 'people',
+      title: t('customerMerge.title'),
+      subtitle: t('customerMerge.hint'),
+      onPress: () => navigation.navigate('MergeCustomer', { customerId }),
     },
     { icon: 'trash', tone: 'negative', title: t('customers.delete'), onPress: deleteCustomer },
   ];

@@ -13,7 +13,7 @@ export function describeActivity(
   isOverdue: boolean,
   today: number,
 ): string {
-  const { dueDate, lastCreditAt, lastPaymentAt } = customer;
+  const { dueDate, debtStartedAt, lastCreditAt, lastPaymentAt } = customer;
   if (dueDate !== null) {
     return t('credit.promisedFor', { day: formatRelativeDay(t, parseIsoDate(dueDate), today) });
   }
@@ -25,7 +25,10 @@ export function describeActivity(
   const isPaymentLatest = (lastPaymentAt ?? -Infinity) >= (lastCreditAt ?? -Infinity);
   const activity = isPaymentLatest ? 'paid' : 'bought';
   const activityAt = isPaymentLatest ? lastPaymentAt : lastCreditAt;
-  if (activityAt === null) return t('customers.noRecords');
+  if (activityAt === null) {
+    // An opening balance starts a debt without being a purchase.
+    return t(debtStartedAt === null ? 'customers.noRecords' : 'ledger.kinds.opening_balance');
+  }
 
   const dayCount = differenceInCalendarDays(today, activityAt);
   if (dayCount <= 0) return t(`customers.${activity}.today`);

@@ -1,4 +1,4 @@
-import { useMemo, type ComponentType, type ReactNode } from 'react';
+import { useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { groupRowsByDay, type DayListItem } from '../../domain/dayGroups';
@@ -12,13 +12,15 @@ import { VirtualList } from '../ui/VirtualList';
 interface Props<Item> {
   pages: Page<Item>[];
   Row: ComponentType<{ transaction: Item }>;
+  /** Scrolls with the rows, above the first day. */
+  header?: ReactElement;
   renderDaySummary?: (day: number) => ReactNode;
   onEndReached: () => void;
 }
 
 /** Transactions in one card per day, under sticky day headers. */
 export function DayGroupedList<Item extends Transaction>(props: Props<Item>) {
-  const { pages, Row, renderDaySummary, onEndReached } = props;
+  const { pages, Row, header, renderDaySummary, onEndReached } = props;
   const { formatDay } = useFormatters();
   const items = useMemo(() => groupRowsByDay(pages.flatMap((page) => page.rows)), [pages]);
   const headerIndices = useMemo(
@@ -46,6 +48,7 @@ export function DayGroupedList<Item extends Transaction>(props: Props<Item>) {
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}
+      ListHeaderComponent={header}
       stickyHeaderIndices={headerIndices}
       renderItem={renderItem}
       onEndReached={onEndReached}

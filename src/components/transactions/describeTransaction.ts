@@ -1,13 +1,8 @@
 import type { TFunction } from 'i18next';
 
+import { describeItem } from '../../domain/describeItem';
 import type { Transaction } from '../../domain/records';
 import { getTransactionKind } from '../../domain/transactionKinds';
-
-/** `3 × Bread`, or null without a description. */
-export function describeItem({ description, quantity }: Transaction): string | null {
-  if (description === '') return null;
-  return quantity === null || quantity === 1 ? description : `${quantity} × ${description}`;
-}
 
 /** Chooses what a row says first, and the one detail beside its time. */
 export function describeTransaction(t: TFunction, transaction: Transaction) {

@@ -13,6 +13,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'className' | 'styl
   isLabelHidden?: boolean;
   icon?: IconName;
   trailing?: ReactNode;
+  /** Shown below the field while it has no error. */
+  hint?: string;
   errorMessage?: string;
   /** Marks the field when its message is shown elsewhere. */
   isInvalid?: boolean;
@@ -24,6 +26,7 @@ export function TextField({
   isLabelHidden = false,
   icon,
   trailing,
+  hint,
   errorMessage,
   isInvalid = errorMessage !== undefined,
   onFocus,
@@ -60,11 +63,16 @@ export function TextField({
             onBlur?.(event);
           }}
           className="min-h-12 min-w-0 flex-1 px-0 py-2.5 font-regular text-primary outline-none"
-          // A line height would shift single-line text on iOS, so the size is set without one.
-          style={{ fontSize: TYPE_SCALE.body.fontSize }}
+          // A line height would shift single-line text on iOS, so only multiline text has one.
+          style={inputProps.multiline ? TYPE_SCALE.body : { fontSize: TYPE_SCALE.body.fontSize }}
         />
         {trailing}
       </View>
+      {hint !== undefined && errorMessage === undefined && (
+        <AppText variant="caption" color="secondary">
+          {hint}
+        </AppText>
+      )}
       <InlineError message={errorMessage} />
     </View>
   );

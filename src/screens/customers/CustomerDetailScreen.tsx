@@ -36,7 +36,7 @@ export function CustomerDetailScreen({ navigation, route }: StackScreenProps<'Cu
       {(customer) => (
         <>
           <CustomerHeader customer={customer} />
-          <CustomerLedger customerId={customerId} />
+          <CustomerLedger customer={customer} />
           <BottomBar>
             <Button
               icon="time"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CustomerDirectory } from '../../components/customers/CustomerDirectory';
 import { describeDebtors } from '../../components/customers/describeDebtors';
+import { AddOpeningBalancesButton } from '../../components/openingBalances/AddOpeningBalancesButton';
 import { Button } from '../../components/ui/Button';
 import { EmptyView } from '../../components/ui/EmptyView';
 import { HeaderFigure } from '../../components/ui/HeaderFigure';
@@ -43,6 +44,7 @@ export function CustomersScreen({ navigation, route }: TabScreenProps<'Customers
         message={t(isSearching ? 'customers.noMatchMessage' : 'customers.emptyMessage')}
       >
         <Button icon="person-add" label={t('customers.addFirst')} onPress={addCustomer} />
+        {!isSearching && <AddOpeningBalancesButton />}
       </EmptyView>
     );
   }
@@ -52,7 +54,18 @@ export function CustomersScreen({ navigation, route }: TabScreenProps<'Customers
       <ScreenHeader
         title={t('customers.title')}
         actions={
-          <IconButton icon="person-add-outline" label={t('customers.add')} onPress={addCustomer} />
+          <>
+            <IconButton
+              icon="book-outline"
+              label={t('openingBalances.title')}
+              onPress={() => navigation.navigate('OpeningBalances')}
+            />
+            <IconButton
+              icon="person-add-outline"
+              label={t('customers.add')}
+              onPress={addCustomer}
+            />
+          </>
         }
       >
         <HeaderFigure

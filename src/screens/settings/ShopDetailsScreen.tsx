@@ -1,3 +1,20 @@
-export function ShopDetailsScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+
+import { ShopDetailsForm } from '../../components/settings/ShopDetailsForm';
+import { QueryView } from '../../components/ui/QueryView';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { useBusinessProfile } from '../../hooks/businessProfileQueries';
+import type { StackScreenProps } from '../../navigation/routes';
+
+export function ShopDetailsScreen({ navigation }: StackScreenProps<'ShopDetails'>) {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('shop.title')} onBack={navigation.goBack} />
+      <QueryView query={useBusinessProfile()}>
+        {(profile) => <ShopDetailsForm profile={profile} onSaved={navigation.goBack} />}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ShareReceiptButton } from '../../components/transactions/ShareReceiptButton';
 import { TransactionFieldsCard } from '../../components/transactions/TransactionFieldsCard';
 import { TransactionSummaryCard } from '../../components/transactions/TransactionSummaryCard';
 import { BottomBar } from '../../components/ui/BottomBar';
@@ -13,6 +14,7 @@ import { getTransactionKind } from '../../domain/transactionKinds';
 import { useTransaction } from '../../hooks/transactionQueries';
 import { useDeleteTransaction } from '../../hooks/useDeleteTransaction';
 import type { StackScreenProps } from '../../navigation/routes';
+import { hasReceipt } from '../../services/receipts/composeReceipt';
 
 export function TransactionDetailScreen({ route }: StackScreenProps<'TransactionDetail'>) {
   return (
@@ -36,6 +38,7 @@ function TransactionDetail({ transaction }: { transaction: Transaction }) {
       <ScrollBody>
         <TransactionSummaryCard transaction={transaction} />
         <TransactionFieldsCard transaction={transaction} />
+        {hasReceipt(transaction) && <ShareReceiptButton transaction={transaction} />}
       </ScrollBody>
       <BottomBar>
         <Button

@@ -1,0 +1,49 @@
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { OpeningBalanceInput, OpeningBalanceValues } from '../../domain/openingBalanceForm';
+import { FormTextField } from '../ui/FormTextField';
+
+interface Props {
+  form: UseFormReturn<OpeningBalanceInput, unknown, OpeningBalanceValues>;
+  onSubmit: () => void;
+}
+
+/** The keyboard's action key moves through the fields, then saves, and the keyboard stays open. */
+export function OpeningBalanceFields({ form, onSubmit }: Props) {
+  const { t } = useTranslation();
+  const commonProps = { control: form.control, submitBehavior: 'submit' } as const;
+  return (
+    <>
+      <FormTextField
+        {...commonProps}
+        name="name"
+        label={t('customers.name')}
+        icon="person-outline"
+        autoFocus
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('amount')}
+      />
+      <FormTextField
+        {...commonProps}
+        name="amount"
+        label={t('openingBalances.amount')}
+        icon="cash-outline"
+        inputMode="decimal"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('phone')}
+      />
+      <FormTextField
+        {...commonProps}
+        name="phone"
+        label={t('customers.optionalPhone')}
+        icon="call-outline"
+        inputMode="tel"
+        enterKeyHint="done"
+        onSubmitEditing={() => onSubmit()}
+      />
+    </>
+  );
+}

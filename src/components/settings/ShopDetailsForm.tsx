@@ -1,0 +1,79 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  businessProfileFormSchema,
+  createBusinessProfileValues,
+} from '../../domain/businessProfileForm';
+import type { BusinessProfile } from '../../domain/records';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useRuntime } from '../../providers/runtime';
+import { saveBusinessProfile } from '../../services/ledger/saveBusinessProfile';
+import { BottomBar } from '../ui/BottomBar';
+import { Button } from '../ui/Button';
+import { FormTextField } from '../ui/FormTextField';
+import { Notice } from '../ui/Notice';
+import { ScrollBody } from '../ui/ScrollBody';
+
+interface Props {
+  profile: BusinessProfile;
+  onSaved: () => void;
+}
+
+export function ShopDetailsForm({ profile, onSaved }: Props) {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const { showSuccess } = useFeedback();
+  const form = useForm({
+    defaultValues: createBusinessProfileValues(profile),
+    resolver: zodResolver(businessProfileFormSchema),
+  });
+  const { submit, isSubmitting } = useFormSubmit(form, async (values, markSaved) => {
+    await saveBusinessProfile(runtime, values);
+    markSaved();
+    onSaved();
+    showSuccess(t('common.changesSaved'));
+  });
+
+  return (
+    <>
+      <ScrollBody>
+        <Notice icon="storefront" tone="brand" message={t('shop.hint')} />
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t('shop.name')}
+          icon="storefront-outline"
+          autoCapitalize="words"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('phone')}
+        />
+        <FormTextField
+          control={form.control}
+          name="phone"
+          label={t('shop.phone')}
+          icon="call-outline"
+          inputMode="tel"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('paymentInstructions')}
+        />
+        <FormTextField
+          control={form.control}
+          name="paymentInstructions"
+          label={t('shop.howToPay')}
+          hint={t('shop.howToPayHint')}
+          multiline
+          numberOfLines={4}
+          submitBehavior="blurAndSubmit"
+        />
+      </ScrollBody>
+      <BottomBar>
+        <Button icon="checkmark" label={t('common.save')} isBusy={isSubmitting} onPress={submit} />
+      </BottomBar>
+    </>
+  );
+}
