@@ -57,6 +57,16 @@ export function ReminderSheet({ details, onDone }: Props) {
       title={t('reminder.title', { name: customer.name })}
       footer={<ChannelButtons onPress={openChannel} />}
     >
+      {customer.phone === null && (
+        <FormTextField
+          control={form.control}
+          name="phone"
+          label={t('customers.phone')}
+          hint={t('reminder.phoneHint')}
+          icon="call-outline"
+          inputMode="tel"
+        />
+      )}
       <View className="flex-row flex-wrap items-center gap-x-2">
         <OptionChips
           options={createOptions(REMINDER_TONES, (option) => t(`reminder.${option}.label`))}
@@ -73,16 +83,6 @@ export function ReminderSheet({ details, onDone }: Props) {
         value={text}
         onChangeText={(editedText) => setEditedTexts({ ...editedTexts, [variantKey]: editedText })}
       />
-      {customer.phone === null && (
-        <FormTextField
-          control={form.control}
-          name="phone"
-          label={t('customers.phone')}
-          hint={t('reminder.phoneHint')}
-          icon="call-outline"
-          inputMode="tel"
-        />
-      )}
     </Sheet>
   );
 }

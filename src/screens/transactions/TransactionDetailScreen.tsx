@@ -37,8 +37,8 @@ function TransactionDetail({ transaction }: { transaction: Transaction }) {
       />
       <ScrollBody>
         <TransactionSummaryCard transaction={transaction} />
-        <TransactionFieldsCard transaction={transaction} />
         {hasReceipt(transaction) && <ShareReceiptButton transaction={transaction} />}
+        <TransactionFieldsCard transaction={transaction} />
       </ScrollBody>
       <BottomBar>
         <Button
