@@ -1,3 +1,4 @@
+import { prefixStorageKeys } from '../prefixStorageKeys';
 import { seedDemoLedger } from './seedDemoLedger';
 import { openDatabase } from '../../src/database/database';
 import type { AppDependencies } from '../../src/device/dependencies';
@@ -11,5 +12,7 @@ export function addDemoLedger(dependencies: AppDependencies): AppDependencies {
     await seedDemoLedger({ ...dependencies, database });
     return connection;
   }
-  return { ...dependencies, openSqlConnection };
+  // Tokens of its own keep the demo records out of the account of the developer's other ledger.
+  const secureStorage = prefixStorageKeys(dependencies.secureStorage, 'demo.');
+  return { ...dependencies, openSqlConnection, secureStorage };
 }

@@ -1,12 +1,16 @@
 import type { AppStateSource } from './appState';
 import type { BackButton } from './backButton';
 import type { DatePicker } from './datePicker';
+import type { PickFile } from './filePicker';
+import type { GoogleSignIn } from './googleSignIn';
 import type { Haptics } from './haptics';
 import type { Links } from './links';
+import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { PdfSharing } from './pdf';
 import type { Sharing } from './sharing';
 import type { SqlConnection } from './sqlConnection';
+import type { Api } from '../api/api';
 
 export interface KeyValueStorage {
   getItem: (key: string) => Promise<string | null>;
@@ -18,6 +22,8 @@ export interface KeyValueStorage {
 export interface AppDependencies {
   openSqlConnection: () => Promise<SqlConnection>;
   keyValueStorage: KeyValueStorage;
+  /** The keychain or keystore, for tokens. */
+  secureStorage: KeyValueStorage;
   /** Milliseconds since the Unix epoch, by the phone's clock. */
   getCurrentTime: () => number;
   /** Returns a random UUID. */
@@ -26,11 +32,16 @@ export interface AppDependencies {
   getLanguageCodes: () => string[];
   readClipboardText: () => Promise<string>;
   hideSplashScreen: () => void;
+  pickFile: PickFile;
+  api: Api;
   appState: AppStateSource;
   backButton: BackButton;
   datePicker: DatePicker;
+  /** Null when the build has no Google client ID. */
+  googleSignIn: GoogleSignIn | null;
   haptics: Haptics;
   links: Links;
+  network: Network;
   notifications: Notifications;
   pdfSharing: PdfSharing;
   sharing: Sharing;

@@ -1,5 +1,8 @@
 import type { TFunction } from 'i18next';
 
+import { CATALOGS } from './catalogs';
+import { ApiError } from '../api/errors';
+import { BackupFileError, MAX_FILE_RECORDS } from '../domain/backup/fileErrors';
 import { isLedgerErrorCode, LedgerError } from '../domain/errors';
 import { formatNaira, MAX_AMOUNT_KOBO, MIN_AMOUNT_KOBO } from '../domain/money';
 import {
@@ -27,7 +30,16 @@ export function translateFieldError(t: TFunction, error: { message?: string } | 
   return error && translateErrorCode(t, error.message);
 }
 
+/** The other codes mean a fault in the app, about which the merchant can do nothing. */
+function hasApiMessage(code: string): code is keyof typeof CATALOGS.en.apiErrors {
+  return code in CATALOGS.en.apiErrors;
+}
+
 /** Translates a thrown value. The error's own message is never shown. */
 export function translateError(t: TFunction, error: unknown): string {
+  if (error instanceof ApiError && hasApiMessage(error.code)) return t(`apiErrors.${error.code}`);
+  if (error instanceof BackupFileError) {
+    return t(`backupFile.errors.${error.code}`, { maxRecords: MAX_FILE_RECORDS });
+  }
   return translateErrorCode(t, error instanceof LedgerError ? error.code : undefined);
 }

@@ -4,6 +4,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { RootStackParamList } from './routes';
 import { Tabs } from './Tabs';
 import { useSetting } from '../providers/SettingsProvider';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { BackupFileScreen } from '../screens/account/BackupFileScreen';
+import { SignInScreen } from '../screens/account/SignInScreen';
+import { VerifyCodeScreen } from '../screens/account/VerifyCodeScreen';
 import { CustomerDetailScreen } from '../screens/customers/CustomerDetailScreen';
 import { EditCustomerScreen } from '../screens/customers/EditCustomerScreen';
 import { MergeCustomerScreen } from '../screens/customers/MergeCustomerScreen';
@@ -47,6 +51,10 @@ export function RootStack() {
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="ShopDetails" component={ShopDetailsScreen} />
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
+          <Stack.Screen name="Account" component={AccountScreen} />
+          <Stack.Screen name="BackupFile" component={BackupFileScreen} />
         </>
       )}
     </Stack.Navigator>

@@ -8,6 +8,7 @@ import type { EntryFormValues } from '../domain/entryForm';
 import type { TransactionFilter } from '../domain/listing';
 import type { PaymentMethod, TransactionSource } from '../domain/records';
 import type { ReportPeriod } from '../domain/reports/periods';
+import type { CredentialPurpose } from '../domain/signIn';
 import type { SettlementKind } from '../domain/transactionKinds';
 
 export type TabParamList = {
@@ -42,6 +43,10 @@ export type RootStackParamList = {
   Export: { range: DateRange } | undefined;
   ShopDetails: undefined;
   Notifications: undefined;
+  SignIn: { purpose: CredentialPurpose };
+  VerifyCode: { purpose: CredentialPurpose; phone: string; resendAfterSeconds: number };
+  Account: undefined;
+  BackupFile: undefined;
 };
 
 export type StackScreenProps<Route extends keyof RootStackParamList> = NativeStackScreenProps<

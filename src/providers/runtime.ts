@@ -3,10 +3,11 @@ import { QueryClient } from '@tanstack/react-query';
 import { createRequiredContext } from './createRequiredContext';
 import { openDatabase, type Database } from '../database/database';
 import type { AppDependencies } from '../device/dependencies';
+import { loadAccountState, type AccountState } from '../services/account/context';
 import type { SettingsStore } from '../stores/settingsStore';
 
 /** The dependencies, with the objects that the app builds from them at start. */
-export interface AppRuntime extends AppDependencies {
+export interface AppRuntime extends AppDependencies, AccountState {
   database: Database;
   settingsStore: SettingsStore;
   queryClient: QueryClient;
@@ -22,7 +23,14 @@ export async function createRuntime(
   settingsStore: SettingsStore,
 ): Promise<AppRuntime> {
   const database = await openDatabase(dependencies.openSqlConnection);
-  return { ...dependencies, database, settingsStore, queryClient: createQueryClient(database) };
+  const accountState = await loadAccountState(database, dependencies.secureStorage);
+  return {
+    ...dependencies,
+    ...accountState,
+    database,
+    settingsStore,
+    queryClient: createQueryClient(database),
+  };
 }
 
 function createQueryClient(database: Database): QueryClient {

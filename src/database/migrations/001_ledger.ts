@@ -67,7 +67,6 @@ CREATE INDEX transactionsByCustomer
   WHERE customerId IS NOT NULL;
 CREATE INDEX transactionsByDeletion ON transactions (deletedAt, id) WHERE deletedAt IS NOT NULL;
 CREATE INDEX transactionsByVoiceNote ON transactions (voiceNoteId) WHERE voiceNoteId IS NOT NULL;
-CREATE INDEX transactionsPending ON transactions (pending) WHERE pending = 1;
 
 CREATE TABLE voiceNotes (
   id TEXT PRIMARY KEY,
@@ -100,13 +99,4 @@ CREATE TABLE botDebts (
   createdAt INTEGER NOT NULL,
   status TEXT NOT NULL CHECK (status IN ('pending', 'imported', 'skipped'))
 ) STRICT;
-
--- The account that these records belong to. It commits together with the pending marks.
-CREATE TABLE ledgerOwner (
-  id INTEGER PRIMARY KEY CHECK (id = 1),
-  userId TEXT,
-  lastBackupAt INTEGER
-) STRICT;
-
-INSERT INTO ledgerOwner (id) VALUES (1);
 `;

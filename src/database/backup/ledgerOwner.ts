@@ -1,0 +1,64 @@
+import sql from 'sql-template-tag';
+
+import { buildRowCount, deleteAllRows } from './allRows';
+import { markAllPending } from './pendingRows';
+import { clearStaging } from './staging';
+import type { SqlConnection } from '../../device/sqlConnection';
+import { selectSingleRow } from '../selectSingleRow';
+
+export interface LedgerState {
+  /** The account that holds this ledger's backup. */
+  ownerId: string | null;
+  lastBackupAt: number | null;
+  isOfferOpen: 0 | 1;
+  isNewInstall: 0 | 1;
+  /** Records and edits that exist only on this phone. */
+  pendingCount: number;
+  /** Rows that undoing a replace would merge back. */
+  replacedCount: number;
+}
+
+export function selectLedgerState(connection: SqlConnection): Promise<LedgerState> {
+  return selectSingleRow(
+    connection,
+    sql`
+      SELECT userId AS ownerId, lastBackupAt, isOfferOpen, isNewInstall,
+        ${buildRowCount('live', sql`pending = 1`)} AS pendingCount,
+        ${buildRowCount('replaced')} AS replacedCount
+      FROM ledgerOwner`,
+  );
+}
+
+export async function clearNewInstallMark(connection: SqlConnection): Promise<void> {
+  await connection.runStatement(sql`UPDATE ledgerOwner SET isNewInstall = 0`);
+}
+
+export async function markOfferOpen(connection: SqlConnection): Promise<void> {
+  await connection.runStatement(sql`UPDATE ledgerOwner SET isOfferOpen = 1`);
+}
+
+/** Closes the restore offer, which lets backups to `userId` start. */
+export async function setLedgerOwner(connection: SqlConnection, userId: string): Promise<void> {
+  await connection.runStatement(sql`UPDATE ledgerOwner SET userId = ${userId}, isOfferOpen = 0`);
+}
+
+export async function setLastBackupAt(connection: SqlConnection, instant: number): Promise<void> {
+  await connection.runStatement(sql`UPDATE ledgerOwner SET lastBackupAt = ${instant}`);
+}
+
+/** Detaches the ledger from its account: no record or voice file counts as backed up any more. */
+export async function resetLedgerOwner(connection: SqlConnection): Promise<void> {
+  await markAllPending(connection);
+  await connection.executeScript(`
+    UPDATE voiceNotes SET remoteKey = NULL;
+    UPDATE replaced_voiceNotes SET remoteKey = NULL;
+    UPDATE ledgerOwner SET userId = NULL, lastBackupAt = NULL;`);
+}
+
+export async function deleteLedger(connection: SqlConnection): Promise<void> {
+  await deleteAllRows(connection, 'live');
+  await deleteAllRows(connection, 'replaced');
+  await clearStaging(connection);
+  await connection.runStatement(sql`DELETE FROM botDebts`);
+  await resetLedgerOwner(connection);
+}

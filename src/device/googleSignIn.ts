@@ -1,0 +1,59 @@
+import { applicationId } from 'expo-application';
+import { AuthRequest, exchangeCodeAsync, Prompt } from 'expo-auth-session';
+import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+
+import type { Schemas } from '../api/api';
+import { ApiError } from '../api/errors';
+
+export interface GoogleSignIn {
+  /** Resolves with null when the merchant closes Google's page or declines. */
+  requestCredentials: () => Promise<Schemas['GoogleCredentials'] | null>;
+}
+
+const ENDPOINTS = {
+  authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
+  tokenEndpoint: 'https://oauth2.googleapis.com/token',
+};
+
+/** Returns null when the build has no client ID for this platform. */
+export function createGoogleSignIn(): GoogleSignIn | null {
+  const clientId = Platform.select<unknown>({
+    android: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,
+    ios: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+  });
+  if (typeof clientId !== 'string' || clientId === '') return null;
+
+  return {
+    requestCredentials: () =>
+      runCodeFlow(clientId).catch((cause: unknown) => {
+        throw new ApiError('invalid_google_token', 'Google issued no ID token', { cause });
+      }),
+  };
+}
+
+async function runCodeFlow(clientId: string) {
+  const nonce = randomUUID();
+  const redirectUri = `${applicationId}:/oauthredirect`;
+  const request = new AuthRequest({
+    clientId,
+    redirectUri,
+    scopes: ['openid'],
+    prompt: Prompt.SelectAccount,
+    extraParams: { nonce },
+  });
+
+  const result = await request.promptAsync(ENDPOINTS);
+  if (!('params' in result) || result.params.error === 'access_denied') return null;
+  const { code } = result.params;
+  if (result.type === 'error' || !code || !request.codeVerifier) {
+    throw new Error('the redirect has no valid authorization code', { cause: result.error });
+  }
+
+  const { idToken } = await exchangeCodeAsync(
+    { clientId, redirectUri, code, extraParams: { code_verifier: request.codeVerifier } },
+    ENDPOINTS,
+  );
+  if (!idToken) throw new Error('the token response has no id_token');
+  return { idToken, nonce };
+}
