@@ -1,0 +1,50 @@
+import { createHttpApi } from './httpApi';
+import { parseProductionUrl } from './serverUrl';
+
+const getAccount = (fetch) => createHttpApi('https://server.test', fetch).getAccount('token');
+
+afterEach(() => jest.useRealTimers());
+
+it.each([
+  ['a refused connection', 'network_failed', () => Promise.reject(new TypeError('fetch failed'))],
+  ['a captive portal’s page', 'network_failed', async () => new Response('<html>Buy data</html>')],
+  ['a proxy’s error page', 'service_unavailable', async () => new Response('Bad', { status: 502 })],
+])('reports %s as %s', async (_, code, fetch) => {
+  await expect(getAccount(fetch)).rejects.toMatchObject({ code });
+});
+
+it('times out after 15 s when the body stalls', async () => {
+  jest.useFakeTimers();
+  const onError = jest.fn();
+  getAccount(async ({ signal }) => ({
+    ok: true,
+    headers: new Headers(),
+    text: () => new Promise((_, reject) => signal.addEventListener('abort', reject)),
+  })).catch(onError);
+
+  await jest.advanceTimersByTimeAsync(14_999);
+  expect(onError).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+
+  expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code: 'timeout' }));
+});
+
+it.each([undefined, '', 'api.example.com', 'http://api.example.com'])(
+  'sends nothing from a release whose address is %j',
+  async (address) => {
+    const fetch = jest.fn();
+    const api = createHttpApi(parseProductionUrl(address), fetch);
+
+    await expect(api.getAccount('token')).rejects.toMatchObject({ code: 'server_not_configured' });
+
+    expect(fetch).not.toHaveBeenCalled();
+  },
+);
+
+it('keeps the path of an HTTPS address', async () => {
+  const fetch = jest.fn(async () => Response.json({}));
+
+  await createHttpApi(parseProductionUrl('https://server.test/v1/'), fetch).getAccount('token');
+
+  expect(fetch.mock.calls[0][0].url).toBe('https://server.test/v1/account');
+});

@@ -1,0 +1,175 @@
+import { ApiError } from '../../src/api/errors';
+import { upsertBusinessProfile } from '../../src/database/businessProfile';
+import { signOut } from '../../src/services/account/signOut';
+import { startAutomaticBackup } from '../../src/services/backup/automaticBackup';
+import { deleteTransaction } from '../../src/services/ledger/deletion';
+import { addSales, editSale } from '../helpers/backupRecords';
+import { createSignedInPhone, listAmounts, runTimersUntilSettled } from '../helpers/testPhone';
+
+let phone;
+beforeEach(async () => {
+  jest.useFakeTimers();
+  phone = await createSignedInPhone();
+});
+afterEach(() => jest.useRealTimers());
+
+const listServerAmounts = async () => listAmounts((await phone.server.readBackup()).transactions);
+const loseResponse = () => Promise.reject(new ApiError('network_failed', 'lost'));
+
+it('sends an edit made during its upload', async () => {
+  const sale = await phone.addSale(3_000_00);
+  phone.runDuringCall('uploadRecords', () => editSale(phone, sale.id, 3_500_00));
+
+  await phone.backUp();
+
+  expect(await listServerAmounts()).toEqual([3_500_00]);
+});
+
+it('sends a new row and an edit after the clock is set back', async () => {
+  const sale = await phone.addSale(100_00);
+  await phone.backUp();
+  phone.clock.now -= 3_600_000;
+  await phone.addSale(200_00);
+  await editSale(phone, sale.id, 300_00);
+
+  await phone.backUp();
+
+  expect(await listServerAmounts()).toEqual([200_00, 300_00]);
+});
+
+it('sends a deletion', async () => {
+  const sale = await phone.addSale(100_00);
+  await phone.backUp();
+  await deleteTransaction(phone, sale.id);
+
+  await phone.backUp();
+
+  expect((await phone.server.readBackup()).transactions[0].deletedAt).toEqual(expect.any(String));
+});
+
+it('sends a customer saved during an upload before her sale', async () => {
+  await phone.addSale(100_00);
+  phone.runDuringCall('uploadRecords', () => phone.addCreditSale('Ada', 3_000_00));
+
+  await phone.backUp();
+
+  const collections = phone.api.uploadRecords.mock.calls.flatMap(([, page]) => Object.keys(page));
+  expect(collections).toEqual(['transactions', 'customers', 'transactions']);
+});
+
+it('omits nulls and derived columns', async () => {
+  await phone.addCreditSale('Ada', 3_000_00);
+
+  await phone.backUp();
+
+  const [customer] = (await phone.server.readBackup()).customers;
+  expect(Object.keys(customer)).toEqual(['id', 'createdAt', 'updatedAt', 'name']);
+});
+
+it('repeats a page whose response was lost, and adds no duplicate', async () => {
+  await phone.addSale(100_00);
+  phone.runDuringCall('uploadRecords', loseResponse);
+
+  await runTimersUntilSettled(phone.backUp());
+
+  expect(await listServerAmounts()).toEqual([100_00]);
+  expect((await phone.getState()).pendingCount).toBe(0);
+});
+
+it.each([
+  ['every attempt fails', loseResponse],
+  ['a 200 is not the server’s acknowledgement', async () => ({ portal: 'Buy data' })],
+])('leaves rows pending when %s', async (_, uploadRecords) => {
+  await phone.addSale(100_00);
+  phone.api.uploadRecords = uploadRecords;
+
+  await expect(runTimersUntilSettled(phone.backUp())).rejects.toThrow();
+
+  expect(await phone.getState()).toMatchObject({ pendingCount: 1, lastBackupAt: null });
+});
+
+it('sends the rest of a refused page, and counts the refused rows', async () => {
+  const { id } = await phone.addSale(100_00);
+  await phone.addSale(200_00);
+  const refusal = new ApiError('record_quota_exceeded', 'full', { rejectedIds: [id] });
+  jest.spyOn(phone.api, 'uploadRecords').mockRejectedValueOnce(refusal);
+
+  await phone.backUp();
+
+  expect(await listServerAmounts()).toEqual([200_00]);
+  expect(phone.backupStore.getState().rejectedCount).toBe(1);
+});
+
+it('counts a refused business profile', async () => {
+  const profile = { name: 'x'.repeat(61), phone: null, paymentInstructions: null };
+  await upsertBusinessProfile(phone.connection, profile, phone.clock.now);
+
+  await phone.backUp();
+
+  expect(phone.backupStore.getState().rejectedCount).toBe(1);
+});
+
+it('stops after the current page when the merchant signs out', async () => {
+  await addSales(phone, 501);
+  phone.runDuringCall('uploadRecords', () => void signOut(phone));
+
+  await phone.backUp();
+
+  expect((await phone.getState()).pendingCount).toBe(1);
+});
+
+describe('automatic backup', () => {
+  beforeEach(() => void startAutomaticBackup(phone));
+
+  it('sends 40 quick sales in one request', async () => {
+    const uploadRecords = jest.spyOn(phone.api, 'uploadRecords');
+    await addSales(phone, 40);
+
+    await jest.advanceTimersByTimeAsync(3000);
+
+    expect(uploadRecords).toHaveBeenCalledTimes(1);
+    expect(await listServerAmounts()).toHaveLength(40);
+  });
+
+  it('uses no data while nothing is pending', async () => {
+    await phone.addSale(100_00);
+    await phone.backUp();
+    const uploadRecords = jest.spyOn(phone.api, 'uploadRecords');
+
+    await jest.advanceTimersByTimeAsync(3_600_000);
+
+    expect(uploadRecords).not.toHaveBeenCalled();
+  });
+
+  it('runs on reconnect', async () => {
+    phone.network.setOffline(true);
+    await phone.addSale(100_00);
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    phone.network.setOffline(false);
+    await jest.advanceTimersByTimeAsync(3000);
+
+    expect(await listServerAmounts()).toEqual([100_00]);
+  });
+
+  it('runs at once when the app goes to the background', async () => {
+    await phone.addSale(100_00);
+    await jest.advanceTimersByTimeAsync(100);
+
+    phone.appState.emitState('background');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(await listServerAmounts()).toEqual([100_00]);
+  });
+
+  it('tries again five minutes after a failure', async () => {
+    const uploadRecords = jest.spyOn(phone.api, 'uploadRecords').mockImplementation(loseResponse);
+    await phone.addSale(100_00);
+    await jest.advanceTimersByTimeAsync(60_000);
+    uploadRecords.mockRestore();
+
+    await jest.advanceTimersByTimeAsync(300_000);
+
+    expect(await listServerAmounts()).toEqual([100_00]);
+  });
+});
