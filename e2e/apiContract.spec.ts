@@ -133,7 +133,12 @@ for (const [name, { api, getSmsCode, createGoogleCredentials }] of Object.entrie
       const last = await api.downloadRecords(token, { limit: 1, cursor: first.nextCursor });
 
       expect(first).toMatchObject({ transactions: [sale], customers: [], businessProfile });
-      expect(last).toMatchObject({ transactions: [], customers, businessProfile, nextCursor: null });
+      expect(last).toMatchObject({
+        transactions: [],
+        customers,
+        businessProfile,
+        nextCursor: null,
+      });
     });
 
     test('names the refused records of a page, and stores none of it', async () => {
@@ -177,7 +182,10 @@ for (const [name, { api, getSmsCode, createGoogleCredentials }] of Object.entrie
 
       expect((await downloadAll()).voiceNotes).toMatchObject([{ id, remoteKey }]);
       expect(await api.downloadMedia(token, remoteKey)).toEqual(bytes);
-      await expectErrorCode(api.downloadMedia(await createOtherToken(), remoteKey), 'media_not_found');
+      await expectErrorCode(
+        api.downloadMedia(await createOtherToken(), remoteKey),
+        'media_not_found',
+      );
     });
 
     test('refuses an unknown bot link code', async () => {

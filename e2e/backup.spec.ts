@@ -65,7 +65,10 @@ test('check 8: Back up now changes nothing offline, and reconnecting backs up', 
   await expect(app.getControl('Everything is backed up')).toBeVisible();
 });
 
-test('a backup file under another name restores without an account', async ({ app, installApp }) => {
+test('a backup file under another name restores without an account', async ({
+  app,
+  installApp,
+}) => {
   await app.saveEntry('Credit sale', '3000', 'Ada');
   await app.openTab('Settings');
   await app.pressControl(/^Backup file/);

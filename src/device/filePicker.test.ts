@@ -9,7 +9,10 @@ jest.mock('expo-file-system', () => ({ File: jest.fn() }));
 function mockPickedFile(sizeBytes) {
   let offset = 0;
   const bytes = new Uint8Array(sizeBytes);
-  const handle = { readBytes: (length) => bytes.slice(offset, (offset += length)), close: jest.fn() };
+  const handle = {
+    readBytes: (length) => bytes.slice(offset, (offset += length)),
+    close: jest.fn(),
+  };
   File.mockImplementation(() => ({ open: () => handle }));
   getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///cache/a.bin' }] });
   return handle;

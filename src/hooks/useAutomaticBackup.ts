@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
+import { useStore } from 'zustand';
 
 import { useSession } from './accountState';
 import { useServerRestore } from './useServerRestore';
@@ -9,12 +10,12 @@ import { startAutomaticBackup } from '../services/backup/automaticBackup';
 export function useAutomaticBackup(): void {
   const runtime = useRuntime();
   const userId = useSession()?.userId;
+  const isOfferOpen = useStore(runtime.backupStore, (state) => state.ledger.isOfferOpen);
   const showOffer = useEffectEvent(useServerRestore());
 
   useEffect(() => startAutomaticBackup(runtime), [runtime]);
 
   useEffect(() => {
-    const { isOfferOpen } = runtime.backupStore.getState().ledger;
     if (userId !== undefined && isOfferOpen && !runtime.network.isOffline()) showOffer();
-  }, [runtime, userId]);
+  }, [runtime, userId, isOfferOpen]);
 }

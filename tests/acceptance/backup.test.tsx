@@ -19,7 +19,9 @@ describe('check 7: backup and restore', () => {
 
     const second = await launchWithServer(first.server);
     await signInByPhone(first.server);
-    expect(screen.getByText(/^Your backup from 9 Jan 2027.* 3 records and 1 customer\.$/)).toBeVisible();
+    expect(
+      screen.getByText(/^Your backup from 9 Jan 2027.* 3 records and 1 customer\.$/),
+    ).toBeVisible();
     await pressControl('Restore');
 
     expect(await second.ledger.listTransactions()).toEqual(await first.ledger.listTransactions());

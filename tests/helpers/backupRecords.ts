@@ -27,4 +27,3 @@ export async function addVoiceNote(ledger, transactionId) {
   );
   return id;
 }
-

@@ -8,7 +8,8 @@ import { launchApp, restartApp } from '../helpers/launchApp';
 import { createSignedInPhone } from '../helpers/testPhone';
 
 const seedSales = (count) => ({ seed: (ledger) => addSales(ledger, count) });
-const advanceSeconds = (seconds) => runAndFlush(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+const advanceSeconds = (seconds) =>
+  runAndFlush(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 const hangForever = () => new Promise(() => undefined);
 
 async function createBackedUpPhone(saleCount) {
@@ -42,7 +43,9 @@ describe('backup status', () => {
 
   it('shows the progress of a backup', async () => {
     const { device, server } = await launchWithServer(undefined, seedSales(625));
-    device.api.uploadRecords = jest.fn(hangForever).mockImplementationOnce(server.api.uploadRecords);
+    device.api.uploadRecords = jest
+      .fn(hangForever)
+      .mockImplementationOnce(server.api.uploadRecords);
     await signInByGoogle();
 
     await pressControl('Back up now');
