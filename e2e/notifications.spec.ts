@@ -47,6 +47,8 @@ test('check 12: quiet hours move a 21:30 bell to 07:00', async ({ app }) => {
 
 test('a debt alert allowed from Home opens the overdue customers', async ({ app }) => {
   await app.saveEntry('Credit sale', '3000', 'Ada');
+  // The backup prompt comes first.
+  await app.pressControl('Not now');
   await app.pressControl('Turn on');
   await expect(app.getControl('Turn on')).toBeHidden();
   const [alert] = await listPending(app.page, 'debtAlerts');

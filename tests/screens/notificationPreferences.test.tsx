@@ -11,6 +11,7 @@ const PROMPT_TITLE = 'Let Jarabook remind you';
 async function launchWithDebt(fakeOptions = {}) {
   const { device } = await launchApp({
     seed: (ledger) => ledger.addCreditSale('Ada', 3_000_00),
+    settings: { isBackupPromptDismissed: true },
     dependencies: { notifications: createFakeNotifications(fakeOptions) },
   });
   return device;

@@ -13,6 +13,7 @@ export function BackupStatusButton() {
   const { icon, tone, title } = useStatusAppearance();
   const { status, ledger } = useBackupState();
   const count = ledger.pendingCount;
+  const expectsBackups = status !== 'signedOut' || ledger.ownerId !== null;
 
   return (
     <View>
@@ -21,7 +22,7 @@ export function BackupStatusButton() {
         label={title}
         onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
       />
-      {status !== 'signedOut' && count > 0 && (
+      {expectsBackups && count > 0 && (
         <View aria-hidden className="pointer-events-none absolute -right-2 -top-2 w-16 items-end">
           <Badge tone={tone} label={count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : `${count}`} />
         </View>

@@ -20,9 +20,11 @@ export interface AccountState {
   sessionMutex: Mutex;
 }
 
-export type AccountContext = AccountState &
-  LedgerContext &
-  Pick<AppDependencies, 'api' | 'network' | 'notifications' | 'secureStorage' | 'sharing'>;
+export interface AccountContext
+  extends AccountState, LedgerContext, Pick<AppDependencies, 'api' | 'network' | 'secureStorage'> {
+  notifications: Pick<AppDependencies['notifications'], 'cancelAll'>;
+  sharing: Pick<AppDependencies['sharing'], 'shareFile' | 'deleteSharedFiles'>;
+}
 
 export async function loadAccountState(
   database: Database,
