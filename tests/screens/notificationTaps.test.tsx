@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressControl, pressKeys, runAndFlush } from '../helpers/interactions';
+import { openTab, pressControl, pressKeys, runAndFlush, saveAmount } from '../helpers/interactions';
 import { launchApp, restartApp } from '../helpers/launchApp';
 import { parseLocalTime } from '../helpers/time';
 
@@ -26,6 +26,26 @@ function tapNotification({ notifications }, kind) {
 
 const getOverdueChip = () => screen.getByRole('radio', { name: /^Late/ });
 
+it('opens the day’s report from the closing bell', async () => {
+  const device = await launchWithRecords();
+
+  await tapNotification(device, 'closingBell');
+
+  expect(screen.getByRole('tab', { name: 'Reports' })).toBeSelected();
+  expect(screen.getByLabelText(/^Net.* ₦3,800$/)).toBeVisible();
+});
+
+it('opens the summarized week’s report from a cold start in the next week', async () => {
+  const device = await launchWithRecords();
+  screen.unmount();
+  jest.setSystemTime(parseLocalTime('2027-01-11 08:00'));
+
+  await tapNotification(device, 'weeklySummary');
+  await restartApp(device);
+
+  expect(screen.getByLabelText(/^Net.* ₦5,800$/)).toBeVisible();
+});
+
 it('opens the overdue customers from a debt alert', async () => {
   const device = await launchWithRecords();
 
@@ -35,14 +55,25 @@ it('opens the overdue customers from a debt alert', async () => {
   expect(screen.queryByText('Bola')).toBeNull();
 });
 
-it('opens the target of the tap that started the app', async () => {
+it('opens the same target again after the merchant has left it', async () => {
   const device = await launchWithRecords();
-  screen.unmount();
+  await tapNotification(device, 'debtAlerts');
+  await pressControl(/^All/, 'radio');
+  await openTab('Home');
 
   await tapNotification(device, 'debtAlerts');
-  await restartApp(device);
 
   expect(getOverdueChip()).toBeChecked();
+});
+
+it('does not return to the target after a later save from Home', async () => {
+  const device = await launchWithRecords();
+  await tapNotification(device, 'debtAlerts');
+  await openTab('Home');
+
+  await saveAmount('Money In', '500');
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });
 
 it('closes a sheet of the screen that it leaves', async () => {

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
+import { getDayRange } from '../dates';
 import { getFirstOverdueDay, type DebtState } from '../overdue';
 import type { Customer } from '../records';
 
@@ -36,10 +37,10 @@ export function listDebtAlerts(
   const alerts: DebtAlert[] = [];
   let fromDay = firstDay;
   while (alerts.length < ALERT_COUNT) {
-    const day = findNextAlertDay(overdueDays, debtAlertDays, fromDay);
-    const overdueDebts = debts.filter((debt) => debt.overdueDay <= day);
-    alerts.push({ day, debtors: overdueDebts.map((debt) => debt.debtor) });
-    fromDay = addDays(day, 1).getTime();
+    const { start, end } = getDayRange(findNextAlertDay(overdueDays, debtAlertDays, fromDay));
+    const overdueDebts = debts.filter((debt) => debt.overdueDay < end);
+    alerts.push({ day: start, debtors: overdueDebts.map((debt) => debt.debtor) });
+    fromDay = end;
   }
   return alerts;
 }

@@ -1,13 +1,12 @@
 import { addDays } from 'date-fns/addDays';
-import { addWeeks } from 'date-fns/addWeeks';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import { listDebtAlerts, type Debtor } from './debtAlerts';
 import { delayPastQuietHours } from './quietHours';
 import type { NotificationKind } from './target';
 import { setTimeOfDay } from './timeOfDay';
-import { formatIsoDate, getDayRange, getDayStart, getLastDay, type DateRange } from '../dates';
+import { formatIsoDate, getDayStart, getLastDay, type DateRange } from '../dates';
 import type { Totals } from '../listing';
+import { addPeriods, getPeriodRange, type ReportPeriod } from '../reports/periods';
 import { isLedgerPrivate, type Settings } from '../settings';
 
 // With the debt alerts, these stay below the 64 pending notifications that iOS keeps.
@@ -41,17 +40,11 @@ function getFirstDay(now: number): number {
 
 /** Returns the days and the weeks whose totals the schedule needs. */
 export function listSummaryRanges(now: number): { days: DateRange[]; weeks: DateRange[] } {
-  const firstDay = getFirstDay(now);
-  const firstMonday = startOfISOWeek(firstDay);
-  return {
-    days: Array.from({ length: DAY_COUNT }, (_, index) =>
-      getDayRange(addDays(firstDay, index).getTime()),
-    ),
-    weeks: Array.from({ length: WEEK_COUNT }, (_, index) => ({
-      start: addWeeks(firstMonday, index).getTime(),
-      end: addWeeks(firstMonday, index + 1).getTime(),
-    })),
-  };
+  const listRanges = (period: ReportPeriod, length: number) =>
+    Array.from({ length }, (_, index) =>
+      getPeriodRange(period, addPeriods(period, getFirstDay(now), index)),
+    );
+  return { days: listRanges('day', DAY_COUNT), weeks: listRanges('week', WEEK_COUNT) };
 }
 
 /**
