@@ -28,6 +28,8 @@ const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
+  -- Up to 16 MB. A restore inserts into every index in random order, and the default is 2 MB.
+  PRAGMA cache_size = -16000;
 `;
 
 /** Opens, configures and migrates the ledger. A failure leaves the file as it was. */

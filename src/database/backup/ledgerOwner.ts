@@ -6,23 +6,32 @@ import { clearStaging } from './staging';
 import type { SqlConnection } from '../../device/sqlConnection';
 import { selectSingleRow } from '../selectSingleRow';
 
-export interface LedgerState {
+export interface LedgerOwner {
   /** The account that holds this ledger's backup. */
   ownerId: string | null;
   lastBackupAt: number | null;
   isOfferOpen: 0 | 1;
   isNewInstall: 0 | 1;
+}
+
+export interface LedgerState extends LedgerOwner {
   /** Records and edits that exist only on this phone. */
   pendingCount: number;
   /** Rows that undoing a replace would merge back. */
   replacedCount: number;
 }
 
+const OWNER_COLUMNS = sql`userId AS ownerId, lastBackupAt, isOfferOpen, isNewInstall`;
+
+export function selectLedgerOwner(connection: SqlConnection): Promise<LedgerOwner> {
+  return selectSingleRow(connection, sql`SELECT ${OWNER_COLUMNS} FROM ledgerOwner`);
+}
+
 export function selectLedgerState(connection: SqlConnection): Promise<LedgerState> {
   return selectSingleRow(
     connection,
     sql`
-      SELECT userId AS ownerId, lastBackupAt, isOfferOpen, isNewInstall,
+      SELECT ${OWNER_COLUMNS},
         ${buildRowCount('live', sql`pending = 1`)} AS pendingCount,
         ${buildRowCount('replaced')} AS replacedCount
       FROM ledgerOwner`,

@@ -1,7 +1,7 @@
 import { runExclusively, type AccountContext } from './context';
 import { assertOnline, callWithSession, requireSession, updateSession } from './session';
 import { ApiError } from '../../api/errors';
-import { resetLedgerOwner, selectLedgerState } from '../../database/backup/ledgerOwner';
+import { resetLedgerOwner, selectLedgerOwner } from '../../database/backup/ledgerOwner';
 import { markAllPending } from '../../database/backup/pendingRows';
 
 /** Keeps the records and their owner. */
@@ -27,7 +27,7 @@ export function signOutOtherPhones(context: AccountContext): Promise<void> {
 export function deleteAccount(context: AccountContext): Promise<void> {
   return runExclusively(context, async () => {
     assertOnline(context);
-    const { ownerId } = await context.database.read(selectLedgerState);
+    const { ownerId } = await context.database.read(selectLedgerOwner);
     const isOwner = ownerId === requireSession(context).userId;
 
     // Before the request: if its response is lost, no row may still count as backed up.

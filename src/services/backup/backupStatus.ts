@@ -1,4 +1,4 @@
-import type { LedgerState } from '../../database/backup/ledgerOwner';
+import type { LedgerOwner } from '../../database/backup/ledgerOwner';
 import type { BackupState } from '../../stores/backupStore';
 import type { Session } from '../../stores/sessionStore';
 
@@ -14,8 +14,8 @@ export type BackupStatus =
   | 'backedUp';
 
 /** Rows go only to the account that owns them, and only once the restore offer is answered. */
-export function canUpload(session: Session | null, ledger: LedgerState): boolean {
-  return session !== null && ledger.ownerId === session.userId && !ledger.isOfferOpen;
+export function canUpload(session: Session | null, owner: LedgerOwner): boolean {
+  return session !== null && owner.ownerId === session.userId && !owner.isOfferOpen;
 }
 
 export function getBackupStatus(

@@ -1,6 +1,7 @@
 import { selectRecordCounts } from '../../database/backup/allRows';
 import {
   resetLedgerOwner,
+  selectLedgerOwner,
   selectLedgerState,
   setLedgerOwner,
 } from '../../database/backup/ledgerOwner';
@@ -55,7 +56,7 @@ export function skipRestore(context: AccountContext): Promise<void> {
 /** Returns the signed-in user's id. Another account's ledger must first be released or cleared. */
 export async function requireOwnLedger(context: AccountContext): Promise<string> {
   const { userId } = requireSession(context);
-  const { ownerId } = await context.database.read(selectLedgerState);
+  const { ownerId } = await context.database.read(selectLedgerOwner);
   if (ownerId !== null && ownerId !== userId) {
     throw new Error(`ownerId must be null or ${userId}, received ${ownerId}`);
   }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { canUpload } from './backupStatus';
 import { createPageRequester } from './pageRequests';
 import { hasErrorCode } from '../../api/errors';
-import { selectLedgerState, setLastBackupAt } from '../../database/backup/ledgerOwner';
+import { selectLedgerOwner, setLastBackupAt } from '../../database/backup/ledgerOwner';
 import {
   clearPendingMarks,
   selectPendingBatch,
@@ -57,15 +57,15 @@ export async function runBackup(context: AccountContext): Promise<void> {
 /** Returns whether more rows may be pending. */
 async function uploadNextPage(context: AccountContext, run: BackupRun, pageSize: number) {
   const { database, sessionStore } = context;
-  const ledger = await database.read(selectLedgerState);
-  if (!canUpload(sessionStore.getState().session, ledger)) return false;
+  const owner = await database.read(selectLedgerOwner);
+  if (!canUpload(sessionStore.getState().session, owner)) return false;
 
   const batch = await database.read((connection) =>
     selectPendingBatch(connection, pageSize, run.rejectedIds),
   );
   if (batch === null) {
     // An empty page confirms that the account and its backup still exist.
-    if (!run.hasSentPage && ledger.lastBackupAt !== null) await uploadBatch(context, null);
+    if (!run.hasSentPage && owner.lastBackupAt !== null) await uploadBatch(context, null);
     return false;
   }
 
