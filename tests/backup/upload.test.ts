@@ -152,6 +152,18 @@ describe('automatic backup', () => {
     expect(await listServerAmounts()).toEqual([100_00]);
   });
 
+  it('waits until an offer opened from Settings has closed', async () => {
+    phone.backupStore.setState({ isOfferRunning: true });
+    await phone.addSale(100_00);
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(await listServerAmounts()).toEqual([]);
+
+    phone.backupStore.setState({ isOfferRunning: false });
+    await jest.advanceTimersByTimeAsync(3000);
+
+    expect(await listServerAmounts()).toEqual([100_00]);
+  });
+
   it('runs at once when the app goes to the background', async () => {
     await phone.addSale(100_00);
     await jest.advanceTimersByTimeAsync(100);

@@ -31,6 +31,9 @@ export function startAutomaticBackup(
   const subscriptions = [
     database.subscribe(() => scheduleBackup(DEBOUNCE_MS)),
     network.subscribe(() => scheduleBackup(DEBOUNCE_MS)),
+    backupStore.subscribe((state, previous) => {
+      if (previous.isOfferRunning && !state.isOfferRunning) scheduleBackup(DEBOUNCE_MS);
+    }),
     // Timers stop in the background, so the last sale is sent as the merchant leaves the app.
     appState.subscribe((state) =>
       state === 'background' ? backUpPendingRows() : scheduleBackup(DEBOUNCE_MS),

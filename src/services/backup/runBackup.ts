@@ -56,7 +56,9 @@ export async function runBackup(context: AccountContext): Promise<void> {
 
 /** Returns whether more rows may be pending. */
 async function uploadNextPage(context: AccountContext, run: BackupRun, pageSize: number) {
-  const { database, sessionStore } = context;
+  const { backupStore, database, sessionStore } = context;
+  // An upload would change the counts that the offer shows.
+  if (backupStore.getState().isOfferRunning) return false;
   const owner = await database.read(selectLedgerOwner);
   if (!canUpload(sessionStore.getState().session, owner)) return false;
 
