@@ -1,7 +1,7 @@
 import type { Schemas } from './api';
 
 /** The server's codes, then those of a request that received no answer from it. */
-export type ApiErrorCode =
+type ApiErrorCode =
   Schemas['ErrorCode'] | 'offline' | 'timeout' | 'network_failed' | 'server_not_configured';
 
 type Details = Pick<Schemas['ErrorResponse'], 'retryAfterSeconds' | 'rejectedIds'> & ErrorOptions;

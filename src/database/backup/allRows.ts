@@ -8,7 +8,7 @@ import { selectSingleRow } from '../selectSingleRow';
 
 type TableCopy = 'live' | 'staged' | 'replaced';
 
-export type RecordCounts = Omit<BackupSummary, 'lastBackupAt'>;
+type RecordCounts = Omit<BackupSummary, 'lastBackupAt'>;
 
 /** Builds the expression that counts the matching rows of every backed-up table. */
 export function buildRowCount(copy: TableCopy, condition = sql`TRUE`): Sql {
