@@ -7,6 +7,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AppLockGate } from './components/lock/AppLockGate';
 import { RenderFailureView } from './components/startup/RenderFailureView';
 import { RuntimeLoader } from './components/startup/RuntimeLoader';
 import { ToastHost } from './components/ui/ToastHost';
@@ -41,8 +42,10 @@ export function App({ dependencies }: { dependencies: AppDependencies }) {
           >
             <RuntimeLoader dependencies={dependencies} settingsStore={settingsStore}>
               <TodayProvider>
-                <AppNavigation />
-                <ToastHost />
+                <AppLockGate>
+                  <AppNavigation />
+                  <ToastHost />
+                </AppLockGate>
               </TodayProvider>
             </RuntimeLoader>
           </ErrorBoundary>

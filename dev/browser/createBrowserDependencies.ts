@@ -8,6 +8,7 @@ import { browserLinks } from './links';
 import { browserNetwork } from './network';
 import { createBrowserNotifications } from './notifications';
 import { browserPdfSharing } from './pdf';
+import { browserScreenLock } from './screenLock';
 import { browserSharing } from './sharing';
 import type { AppDependencies } from '../../src/device/dependencies';
 import { createPortableDependencies } from '../../src/device/portableDependencies';
@@ -29,6 +30,7 @@ export function createBrowserDependencies(): AppDependencies {
     pdfSharing: browserPdfSharing,
     pickFile: pickBrowserFile,
     secureStorage: prefixStorageKeys(portableDependencies.keyValueStorage, 'secure.'),
+    screenLock: browserScreenLock,
     sharing: browserSharing,
   };
 }

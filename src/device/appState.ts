@@ -1,10 +1,13 @@
 import { AppState } from 'react-native';
 
+import { isSystemUiOpen } from './systemUi';
+
 export type AppStateName = 'active' | 'background';
 
 export interface AppStateSource {
   /** Returns the function that unsubscribes. */
   subscribe: (listener: (state: AppStateName) => void) => () => void;
+  isSystemUiOpen: () => boolean;
 }
 
 export const appState: AppStateSource = {
@@ -15,4 +18,5 @@ export const appState: AppStateSource = {
     });
     return () => subscription.remove();
   },
+  isSystemUiOpen,
 };

@@ -8,6 +8,7 @@ import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { pdfSharing } from './pdf';
 import { createPortableDependencies } from './portableDependencies';
+import { screenLock } from './screenLock';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 import { createHttpApi } from '../api/httpApi';
@@ -24,6 +25,7 @@ export function createDeviceDependencies(serverUrl: string | null): AppDependenc
     notifications: createNotifications(),
     pdfSharing,
     pickFile,
+    screenLock,
     secureStorage,
     sharing,
   };

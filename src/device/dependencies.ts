@@ -8,6 +8,7 @@ import type { Links } from './links';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { PdfSharing } from './pdf';
+import type { ScreenLock } from './screenLock';
 import type { Sharing } from './sharing';
 import type { SqlConnection } from './sqlConnection';
 import type { Api } from '../api/api';
@@ -44,5 +45,6 @@ export interface AppDependencies {
   network: Network;
   notifications: Notifications;
   pdfSharing: PdfSharing;
+  screenLock: ScreenLock;
   sharing: Sharing;
 }

@@ -1,6 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
+import { showSystemUi } from './systemUi';
+
 const CHUNK_BYTES = 64 * 1024;
 
 export interface PickedFile {
@@ -15,7 +17,7 @@ export type PickFile = () => Promise<PickedFile | null>;
 
 export const pickFile: PickFile = async () => {
   // No type filter: messaging apps and file managers each report a type of their own.
-  const { assets } = await getDocumentAsync();
+  const { assets } = await showSystemUi(getDocumentAsync);
   if (!assets?.[0]) return null;
   const file = new File(assets[0].uri);
   return { readChunks: () => readFileChunks(file), deleteCopy: () => file.delete() };

@@ -3,6 +3,7 @@ import { AuthRequest, exchangeCodeAsync, Prompt } from 'expo-auth-session';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
+import { showSystemUi } from './systemUi';
 import type { Schemas } from '../api/api';
 import { ApiError } from '../api/errors';
 
@@ -43,7 +44,7 @@ async function runCodeFlow(clientId: string) {
     extraParams: { nonce },
   });
 
-  const result = await request.promptAsync(ENDPOINTS);
+  const result = await showSystemUi(() => request.promptAsync(ENDPOINTS));
   if (!('params' in result) || result.params.error === 'access_denied') return null;
   const { code } = result.params;
   if (result.type === 'error' || !code || !request.codeVerifier) {

@@ -1,6 +1,7 @@
 import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { showSystemUi } from './systemUi';
 import {
   notificationTargetSchema,
   type NotificationKind,
@@ -57,7 +58,7 @@ export function createNotifications(): Notifications {
     },
 
     async requestPermission() {
-      await ExpoNotifications.requestPermissionsAsync();
+      await showSystemUi(ExpoNotifications.requestPermissionsAsync);
     },
 
     async setChannel(kind, name) {

@@ -3,6 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import { translateStorageError } from './storageErrors';
+import { showSystemUi } from './systemUi';
 
 export interface SharedFile {
   /** iOS chooses the receiving apps by this name's extension, Android by `mimeType`. */
@@ -24,7 +25,7 @@ const getSharedDirectory = () => new Directory(Paths.cache, 'shared');
 
 export const sharing: Sharing = {
   async shareText(message) {
-    await Share.share({ message });
+    await showSystemUi(() => Share.share({ message }));
   },
 
   async shareFile({ fileName, mimeType, chunks }) {
@@ -36,7 +37,7 @@ export const sharing: Sharing = {
       if (file.exists) file.delete();
       throw translateStorageError(error);
     }
-    await shareAsync(file.uri, { mimeType });
+    await showSystemUi(() => shareAsync(file.uri, { mimeType }));
   },
 
   deleteSharedFiles() {

@@ -5,6 +5,7 @@ export function createFakeAppState() {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    isSystemUiOpen: () => false,
     emitState(state) {
       for (const listener of [...listeners]) listener(state);
     },

@@ -31,6 +31,7 @@ export function createTestDevice(connection, overrides = {}) {
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
     pdfSharing: createFakePdfSharing(),
+    screenLock: { verifyOwner: jest.fn(async () => 'verified') },
     sharing: createFakeSharing(),
     ...overrides,
   };

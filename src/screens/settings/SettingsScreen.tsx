@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BackupCard } from '../../components/backup/BackupCard';
 import { AccountSetting } from '../../components/settings/AccountSetting';
+import { AppLockSetting } from '../../components/settings/AppLockSetting';
 import { BackupFileSetting } from '../../components/settings/BackupFileSetting';
 import { LanguageSetting } from '../../components/settings/LanguageSetting';
 import { NotificationSetting } from '../../components/settings/NotificationSetting';
@@ -28,6 +29,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
           <ShopDetailsSetting />
           <LanguageSetting />
           <NotificationSetting />
+          <AppLockSetting />
           <ThemeSetting />
         </ListCard>
 

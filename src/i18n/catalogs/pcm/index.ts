@@ -15,6 +15,7 @@ export { default as history } from './history.json';
 export { default as home } from './home.json';
 export { default as language } from './language.json';
 export { default as ledger } from './ledger.json';
+export { default as lock } from './lock.json';
 export { default as notes } from './notes.json';
 export { default as notifications } from './notifications.json';
 export { default as openingBalances } from './openingBalances.json';
