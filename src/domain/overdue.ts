@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 
-import { getDayStart, parseIsoDate } from './dates';
+import { getDayRange, getDayStart, parseIsoDate } from './dates';
 import type { Customer } from './records';
 
 export type DebtState = Pick<Customer, 'balance' | 'dueDate' | 'debtStartedAt' | 'lastPaymentAt'>;
@@ -24,7 +24,7 @@ export function getFirstOverdueDay(customer: DebtState, debtAlertDays: number): 
   if (unpaidSince === null) return null;
   return customer.dueDate === null
     ? getDayStart(addDays(unpaidSince, debtAlertDays).getTime())
-    : addDays(parseIsoDate(customer.dueDate), 1).getTime();
+    : getDayRange(parseIsoDate(customer.dueDate)).end;
 }
 
 export function isOverdue(customer: DebtState, debtAlertDays: number, now: number): boolean {

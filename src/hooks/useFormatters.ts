@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getLastDay, type DateRange } from '../domain/dates';
 import { formatNaira } from '../domain/money';
-import { formatRelativeDay, formatTime } from '../i18n/dateFormat';
+import { formatDaySpan, formatRelativeDay, formatTime } from '../i18n/dateFormat';
 import { useSetting } from '../providers/SettingsProvider';
 import { useToday } from '../providers/TodayProvider';
 
@@ -40,9 +40,7 @@ export function useFormatters() {
       formatDayAndTime: (instant: number) =>
         t('dates.dayAndTime', { day: formatDay(instant), time: formatTime(t, instant) }),
       formatRange: (range: DateRange) =>
-        range.start === getLastDay(range)
-          ? formatDay(range.start)
-          : `${formatDay(range.start)} – ${formatDay(getLastDay(range))}`,
+        range.start === getLastDay(range) ? formatDay(range.start) : formatDaySpan(t, range),
     };
   }, [t, today, hideAmounts]);
 }

@@ -15,7 +15,7 @@ export function useRestoreSheets() {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const openSheet = useOpenSheet();
-  const { showSuccess, hideToast } = useFeedback();
+  const { showSuccess } = useFeedback();
   const undo = useUndoReplace();
 
   return async function offerRestore(
@@ -23,7 +23,6 @@ export function useRestoreSheets() {
     restoreBackup: (request: RestoreRequest) => Promise<RestoreOutcome>,
   ): Promise<boolean> {
     const local = await readLocalSummary(runtime);
-    hideToast();
     const mode = await openSheet<RestoreMode>((close) => (
       <RestoreOfferSheet {...offer} local={local} onClose={close} />
     ));

@@ -1,5 +1,6 @@
 import { useCallback, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
+import Toast from 'react-native-toast-message';
 
 import { SheetOverlay } from './SheetOverlay';
 import { createRequiredContext } from '../../providers/createRequiredContext';
@@ -41,7 +42,9 @@ export function SheetProvider({ children }: PropsWithChildren) {
         };
         const sheet = { id, content: render(close), dismiss: () => close() };
         dismissersById.current.set(id, sheet.dismiss);
+        // Either would cover the sheet's buttons.
         Keyboard.dismiss();
+        Toast.hide();
         setSheets((current) => [...current, sheet]);
       }),
     [],
