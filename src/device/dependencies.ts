@@ -37,6 +37,8 @@ export interface AppDependencies {
   api: Api;
   appState: AppStateSource;
   backButton: BackButton;
+  /** The WhatsApp bot's number in E.164. Null when the build has none. */
+  botPhone: string | null;
   datePicker: DatePicker;
   /** Null when the build has no Google client ID. */
   googleSignIn: GoogleSignIn | null;

@@ -8,6 +8,7 @@ import { appState } from './appState';
 import type { AppDependencies } from './dependencies';
 import { openExpoSqlConnection } from './expoSqlConnection';
 import { haptics } from './haptics';
+import { parsePhone } from '../domain/phone';
 
 /** The adapters whose modules work on every platform, so that no entry point replaces them. */
 export function createPortableDependencies() {
@@ -21,6 +22,7 @@ export function createPortableDependencies() {
     readClipboardText: getStringAsync,
     hideSplashScreen: SplashScreen.hide,
     appState,
+    botPhone: parsePhone(String(process.env.EXPO_PUBLIC_BOT_PHONE)),
     haptics,
   } satisfies Partial<AppDependencies>;
 }

@@ -8,6 +8,7 @@ import { AccountScreen } from '../screens/account/AccountScreen';
 import { BackupFileScreen } from '../screens/account/BackupFileScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { VerifyCodeScreen } from '../screens/account/VerifyCodeScreen';
+import { BotScreen } from '../screens/bot/BotScreen';
 import { CustomerDetailScreen } from '../screens/customers/CustomerDetailScreen';
 import { EditCustomerScreen } from '../screens/customers/EditCustomerScreen';
 import { MergeCustomerScreen } from '../screens/customers/MergeCustomerScreen';
@@ -49,6 +50,7 @@ export function RootStack() {
           <Stack.Screen name="OpeningBalances" component={OpeningBalancesScreen} />
           <Stack.Screen name="DeletedRecords" component={DeletedRecordsScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="Bot" component={BotScreen} />
           <Stack.Screen name="ShopDetails" component={ShopDetailsScreen} />
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -41,6 +41,7 @@ export type RootStackParamList = {
   OpeningBalances: undefined;
   DeletedRecords: undefined;
   Export: { range: DateRange } | undefined;
+  Bot: undefined;
   ShopDetails: undefined;
   Notifications: undefined;
   SignIn: { purpose: CredentialPurpose };

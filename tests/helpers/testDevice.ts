@@ -24,6 +24,7 @@ export function createTestDevice(connection, overrides = {}) {
     api: createFakeServer(randomUUID).api,
     appState: createFakeAppState(),
     backButton: createFakeBackButton(),
+    botPhone: '+2348000000000',
     datePicker: { kind: 'dialog', openDialog: jest.fn(async () => null) },
     googleSignIn: { requestCredentials: jest.fn(async () => ({ idToken: 'google:ada' })) },
     haptics: { playEffect: jest.fn() },

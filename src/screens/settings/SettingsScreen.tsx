@@ -4,6 +4,7 @@ import { BackupCard } from '../../components/backup/BackupCard';
 import { AccountSetting } from '../../components/settings/AccountSetting';
 import { AppLockSetting } from '../../components/settings/AppLockSetting';
 import { BackupFileSetting } from '../../components/settings/BackupFileSetting';
+import { BotSetting } from '../../components/settings/BotSetting';
 import { LanguageSetting } from '../../components/settings/LanguageSetting';
 import { NotificationSetting } from '../../components/settings/NotificationSetting';
 import { ShopDetailsSetting } from '../../components/settings/ShopDetailsSetting';
@@ -35,6 +36,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
 
         <SectionHeader title={t('settings.recordsSection')} />
         <ListCard>
+          <BotSetting />
           <MenuRow
             icon="share-outline"
             title={t('csvExport.title')}

@@ -1,0 +1,3 @@
+export function BotSetting() {
+  return null;
+}
