@@ -1,22 +1,15 @@
 import { CATALOGS } from './catalogs';
 import { createI18n } from './createI18n';
 import { formatLongDay } from './dateFormat';
+import { listCatalogEntries, PLURAL_SUFFIX } from '../../tests/helpers/catalogEntries';
 import { NOW } from '../../tests/helpers/time';
 import { LANGUAGES } from '../domain/languages';
 
-const PLURAL_SUFFIX = /_(one|other)$/;
-
-function listEntries(node, prefix = '') {
-  return Object.entries(node).flatMap(([key, value]) =>
-    typeof value === 'string' ? [[prefix + key, value]] : listEntries(value, `${prefix}${key}.`),
-  );
-}
-
 const listPlaceholders = (text) => [...new Set(text.match(/{{.*?}}/g))].sort();
-const ENGLISH = new Map(listEntries(CATALOGS.en));
+const ENGLISH = new Map(listCatalogEntries(CATALOGS.en));
 
 describe.each(LANGUAGES)('the %s catalog', (language) => {
-  const entries = listEntries(CATALOGS[language]);
+  const entries = listCatalogEntries(CATALOGS[language]);
 
   it('has every English key, in the plural forms of its language', () => {
     const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
