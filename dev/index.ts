@@ -6,6 +6,9 @@ import { App } from '../src/App';
 import { addDemoLedger } from './demo/addDemoLedger';
 import type { AppDependencies } from '../src/device/dependencies';
 
+/** From a range that is reserved for fiction. It only makes the chat button show. */
+const BOT_PHONE = '+12025550123';
+
 // Imported on demand, because some native modules cannot be loaded in a browser.
 async function loadDependencies(): Promise<AppDependencies> {
   if (Platform.OS === 'web') {
@@ -22,7 +25,7 @@ function isDemoRequested(): boolean {
 }
 
 const DevelopmentApp = lazy(async () => {
-  const platformDependencies = await loadDependencies();
+  const platformDependencies = { ...(await loadDependencies()), botPhone: BOT_PHONE };
   const dependencies = isDemoRequested()
     ? addDemoLedger(platformDependencies)
     : platformDependencies;

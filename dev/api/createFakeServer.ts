@@ -54,5 +54,10 @@ export function createFakeServer(generateId: () => string, getCurrentTime = () =
     unlinkBot: createEndpoint(bot.unlinkBot),
   };
 
-  return { api, getSmsCode: accounts.getSmsCode, expireAccessTokens: accounts.expireAccessTokens };
+  return {
+    api,
+    getSmsCode: accounts.getSmsCode,
+    expireAccessTokens: accounts.expireAccessTokens,
+    setBotDebts: bot.setDebts,
+  };
 }

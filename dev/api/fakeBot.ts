@@ -33,6 +33,10 @@ export function createFakeBot(generateId: () => string) {
 
   return {
     listDebts,
+    /** Replaces the pending debts of every link, as messages in the chat would. */
+    setDebts(debts: Schemas['BotDebt'][]) {
+      for (const botToken of debtsByToken.keys()) debtsByToken.set(botToken, debts);
+    },
     linkBot(code: string) {
       if (code.replace(/[\s-]/g, '').toUpperCase() !== LINK_CODE) {
         throw new ApiError('invalid_link_code', `code must be ${LINK_CODE}, received ${code}`);

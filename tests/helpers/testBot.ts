@@ -1,0 +1,20 @@
+import { ApiError } from '../../src/api/errors';
+
+export const LINK_CODE = 'JARA2345';
+
+export function buildBotDebt(externalId, fields = {}) {
+  return {
+    externalId,
+    customerName: 'Ada',
+    phone: null,
+    amount: 3_000_00,
+    note: 'rice',
+    createdAt: '2027-01-05T10:00:00.000Z',
+    ...fields,
+  };
+}
+
+/** Makes the next such request fail before it reaches the server. */
+export function failNextCall(api, callName) {
+  jest.spyOn(api, callName).mockRejectedValueOnce(new ApiError('network_failed', 'injected fault'));
+}
