@@ -71,6 +71,25 @@ describe('figures', () => {
     expect(screen.getByLabelText('Net this week ₦700')).toBeVisible();
   });
 
+  it('shows the new day when the app resumes on the next morning', async () => {
+    const { device } = await openReports();
+    await pressControl('Day', 'radio');
+
+    jest.setSystemTime(parseLocalTime('2027-01-10 07:00'));
+    await runAndFlush(() => device.appState.emitState('active'));
+
+    expect(screen.getByText('Sunday, 10 January 2027')).toBeVisible();
+  });
+
+  it('hides the previous period’s figures during a slow read', async () => {
+    const { ledger } = await openReports();
+    jest.spyOn(ledger.connection, 'selectRows').mockReturnValue(new Promise(() => undefined));
+
+    await pressControl('Year', 'radio');
+
+    expect(screen.queryByLabelText('Net this week ₦4,800')).toBeNull();
+  });
+
   it('loads on retry after a failed read', async () => {
     const { ledger } = await openReports();
     jest.spyOn(ledger.connection, 'selectRows').mockRejectedValueOnce(new Error('SQLITE_IOERR'));
