@@ -7,7 +7,7 @@ import { deriveTransactionId, type BotDebt } from '../domain/bot/debts';
 export function selectPendingBotDebts(connection: SqlConnection): Promise<BotDebt[]> {
   return connection.selectRows(sql`
     SELECT externalId, customerName, phone, amount, note, createdAt FROM botDebts
-    WHERE status = 'pending' ORDER BY createdAt, externalId`);
+    WHERE status = 'pending' ORDER BY createdAt, rowid`);
 }
 
 /** Returns the imported and skipped debts that were in the server's latest list. */

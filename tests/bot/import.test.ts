@@ -14,6 +14,14 @@ beforeEach(async () => {
   phone = await createLinkedPhone([ADA_DEBT, BOLA_DEBT]);
 });
 
+it('lists debts from the same second in the server’s order', async () => {
+  phone.server.setBotDebts([buildBotDebt('b-9'), buildBotDebt('b-8')]);
+
+  await refreshBotDebts(phone);
+
+  expect(await phone.listPendingIds()).toEqual(['b-9', 'b-8']);
+});
+
 describe('an import', () => {
   it('takes the id and the times of the credit sale from the debt', async () => {
     await phone.importDebts(['b-1']);

@@ -15,7 +15,7 @@ import { BOT_REFRESH_QUERY_KEY } from '../../hooks/botQueries';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useRuntime } from '../../providers/runtime';
+import { LEDGER_QUERY_KEY, useRuntime } from '../../providers/runtime';
 import { importBotDebts } from '../../services/bot/importBotDebts';
 import { skipBotDebt } from '../../services/bot/pendingDebts';
 import { useOpenSheet } from '../ui/SheetProvider';
@@ -76,6 +76,11 @@ export function useBotImport(debts: BotDebt[], customers: Customer[]) {
     const count = await importBotDebts(runtime, externalIds, choices);
     // The import has just downloaded the list, which also ends an earlier check's error.
     runtime.queryClient.setQueryData(BOT_REFRESH_QUERY_KEY, runtime.getCurrentTime());
+    // The button stays busy until the imported debts have left the list.
+    await runtime.queryClient.refetchQueries(
+      { queryKey: [LEDGER_QUERY_KEY], fetchStatus: 'fetching' },
+      { cancelRefetch: false },
+    );
     if (count === externalIds.length) showSuccess(t('bot.imported', { count }));
     else showErrorMessage(t('bot.listChanged', { imported: count, total: externalIds.length }));
   });
