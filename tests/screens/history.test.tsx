@@ -68,6 +68,16 @@ describe('History', () => {
     expect(listTitles()).toEqual(['Bread']);
   });
 
+  it('starts at the first record when only the last day is picked', async () => {
+    const { device } = await openHistory();
+    device.datePicker.openDialog.mockResolvedValue(parseLocalTime('2027-01-07 12:00'));
+    await pressControl('Choose dates');
+    await pressControl('To: Today');
+    await pressControl('Show records');
+
+    expect(listTitles()).toEqual(['Bread']);
+  });
+
   it('searches by customer', async () => {
     await openHistory();
     await typeText('Search item or customer', 'olayinka');

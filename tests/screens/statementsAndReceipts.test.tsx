@@ -36,6 +36,22 @@ describe('Statement', () => {
     expect(sharedPdfs[0].html).toMatch(/Opening balance<\/dt>\s*<dd>₦3,000/);
   });
 
+  it('starts at the customer’s first record when only the last day is picked', async () => {
+    const { device } = await openCustomer('Ada', {
+      async seed(ledger) {
+        await ledger.addSale(500_00, { occurredAt: parseLocalTime('2026-11-01 10:00') });
+        await ledger.addCreditSale('Ada', 900_00, {
+          occurredAt: parseLocalTime('2026-12-20 10:00'),
+        });
+      },
+    });
+    device.datePicker.openDialog.mockResolvedValue(parseLocalTime('2026-12-31 12:00'));
+    await pressControl('Statement');
+    await pressControl('To: Today');
+
+    expect(screen.getByRole('button', { name: 'From: 20 Dec 2026' })).toBeVisible();
+  });
+
   it('is written in the customer’s language', async () => {
     const { sharedPdfs } = await openStatement();
     await selectOption('Customer’s language', 'Yorùbá');

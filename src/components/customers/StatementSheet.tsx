@@ -28,19 +28,24 @@ export function StatementSheet({ customer, onDone }: { customer: Customer; onDon
   });
 
   return (
-    <Sheet title={t('statement.title')} message={t('statement.message', { name: customer.name })}>
-      <DateRangeFields range={range} onChange={setRange} />
+    <Sheet
+      title={t('statement.title')}
+      message={t('statement.message', { name: customer.name })}
+      footer={
+        <Button
+          icon="share-outline"
+          label={t('statement.share')}
+          isBusy={isRunning}
+          onPress={sharePdf}
+        />
+      }
+    >
+      <DateRangeFields range={range} onChange={setRange} customerId={customer.id} />
       <ListCard>
         <DetailRow label={t('settings.language')}>
           <CustomerLanguageChip value={language} onChange={changeLanguage} />
         </DetailRow>
       </ListCard>
-      <Button
-        icon="share-outline"
-        label={t('statement.share')}
-        isBusy={isRunning}
-        onPress={sharePdf}
-      />
     </Sheet>
   );
 }

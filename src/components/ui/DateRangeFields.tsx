@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Chip } from './Chip';
-import { ChipRow } from './ChipRow';
 import { DateChip } from './DateChip';
 import { DetailRow } from './DetailRow';
 import { ListCard } from './ListCard';
@@ -12,6 +12,7 @@ import {
   RANGE_PRESETS,
   type DateRange,
 } from '../../domain/dates';
+import { useFirstOccurrence } from '../../hooks/useFirstOccurrence';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../providers/TodayProvider';
 
@@ -19,14 +20,17 @@ interface Props {
   /** Null means all dates. */
   range: DateRange | null;
   onChange: (range: DateRange | null) => void;
+  /** Makes "First record" that customer's, instead of the ledger's. */
+  customerId?: string;
 }
 
 /** Presets, and a first and last day. A day picked past the other end moves that end too. */
-export function DateRangeFields({ range, onChange }: Props) {
+export function DateRangeFields({ range, onChange, customerId }: Props) {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const today = useToday();
-  const firstDay = range?.start ?? today;
+  const { data: firstOccurredAt } = useFirstOccurrence(customerId);
+  const firstDay = range?.start ?? firstOccurredAt ?? today;
   const lastDay = range ? getLastDay(range) : today;
   const maximum = getDayRange(today).end - 1;
   const presets = [
@@ -36,7 +40,7 @@ export function DateRangeFields({ range, onChange }: Props) {
 
   return (
     <>
-      <ChipRow>
+      <View className="flex-row flex-wrap gap-x-2 gap-y-3 py-1.5">
         {presets.map(({ name, value }) => (
           <Chip
             key={name}
@@ -46,13 +50,13 @@ export function DateRangeFields({ range, onChange }: Props) {
             onPress={() => onChange(value)}
           />
         ))}
-      </ChipRow>
+      </View>
       <ListCard>
         <DetailRow label={t('dates.from')}>
           <DateChip
             title={t('dates.from')}
             label={range ? formatDay(firstDay) : t('dates.firstRecord')}
-            request={{ mode: 'date', value: firstDay, maximum }}
+            request={{ mode: 'date', value: range?.start ?? today, maximum }}
             onChange={(day) => onChange(getDayRange(day, Math.max(day, lastDay)))}
           />
         </DetailRow>
