@@ -8,6 +8,7 @@ import {
   openTab,
   pressControl,
   pressKeys,
+  runAndFlush,
   typeText,
 } from '../helpers/interactions';
 import { launchApp } from '../helpers/launchApp';
@@ -63,6 +64,33 @@ describe('Customers', () => {
     await typeText('Search name or phone', '0803 000');
 
     expect(listNames()).toEqual(['Chidi']);
+  });
+
+  it('clears an earlier search when Home opens the tab', async () => {
+    await openCustomers();
+    await typeText('Search name or phone', 'Chidi');
+    await openTab('Home');
+    await pressControl(/2 customers owe you/);
+
+    expect(listNames()).toHaveLength(3);
+  });
+
+  it('clears an earlier search each time that a debt alert opens the tab', async () => {
+    const { notifications } = (await openCustomers()).device;
+    const tapAlert = () => notifications.emitTap(notifications.listPending('debtAlerts')[0]);
+    await runAndFlush(tapAlert);
+    await typeText('Search name or phone', 'Chidi');
+    await runAndFlush(tapAlert);
+
+    expect(listNames()).toEqual(['Bola']);
+  });
+
+  it('keeps the search when a filter chip is pressed', async () => {
+    await openCustomers();
+    await typeText('Search name or phone', 'Ada');
+    await pressControl('Owing 1', 'radio');
+
+    expect(listNames()).toEqual(['Ada']);
   });
 
   it('adds a customer', async () => {

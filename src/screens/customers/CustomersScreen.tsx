@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CustomerDirectory } from '../../components/customers/CustomerDirectory';
@@ -15,27 +14,28 @@ import { SearchField } from '../../components/ui/SearchField';
 import type { Customer } from '../../domain/records';
 import { useCustomers, useDebtSummary } from '../../hooks/customerQueries';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useListSelection } from '../../hooks/useListSelection';
 import type { TabScreenProps } from '../../navigation/routes';
 
 export function CustomersScreen({ navigation, route }: TabScreenProps<'Customers'>) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
-  const [search, setSearch] = useState('');
-  const customersQuery = useCustomers(search);
+  const { selection, setSelection, searchText, setSearchText } = useListSelection(route.params);
+  const customersQuery = useCustomers(searchText);
   const { data: debts } = useDebtSummary();
-  const isSearching = search.trim() !== '';
+  const isSearching = searchText.trim() !== '';
 
   function addCustomer() {
-    navigation.navigate('NewCustomer', { name: search.trim() });
-    setSearch('');
+    navigation.navigate('NewCustomer', { name: searchText.trim() });
+    setSearchText('');
   }
 
   function renderCustomers(customers: Customer[]) {
     return customers.length > 0 ? (
       <CustomerDirectory
         customers={customers}
-        filter={route.params?.filter ?? 'all'}
-        onChangeFilter={(filter) => navigation.setParams({ filter })}
+        filter={selection?.filter ?? 'all'}
+        onChangeFilter={(filter) => setSelection({ filter })}
       />
     ) : (
       <EmptyView
@@ -72,7 +72,11 @@ export function CustomersScreen({ navigation, route }: TabScreenProps<'Customers
           label={describeDebtors(t, debts?.debtorCount)}
           value={formatAmount(debts?.totalOwedKobo)}
         />
-        <SearchField label={t('customers.search')} value={search} onChangeText={setSearch} />
+        <SearchField
+          label={t('customers.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
       </ScreenHeader>
       <QueryView query={customersQuery}>{renderCustomers}</QueryView>
     </Screen>
