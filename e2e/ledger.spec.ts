@@ -57,6 +57,24 @@ test('check 9: Home and the overpayment toast follow a switch to Hausa', async (
   await expect(app.getToast()).toHaveText('Kuɗin ya fi bashin yawa');
 });
 
+test('the second tap of a double tap on Save does not reach the tab bar', async ({ app }) => {
+  await app.page.clock.install();
+  await app.pressControl('Money In');
+  await app.pressKeys('500');
+  await app.getControl(/^Save/).hover();
+  // With timers paused, the taps count as a double tap however slow the machine is.
+  await app.page.clock.pauseAt(Date.now() + 60_000);
+
+  await app.pressControl(/^Save/);
+  await expect(app.getToast()).toBeAttached();
+  await app.page.mouse.down();
+  await app.page.mouse.up();
+  await app.page.clock.resume();
+
+  await expect(app.getFigure('In ₦500')).toBeVisible();
+  await expect(app.getControl('Home', 'tab')).toHaveAttribute('aria-selected', 'true');
+});
+
 test('records are still there after a restart', async ({ app }) => {
   await app.saveEntry('Money In', '100000000');
 

@@ -2,6 +2,7 @@ import { useCallback, useRef, useState, type PropsWithChildren, type ReactNode }
 import { Keyboard, View } from 'react-native';
 import Toast from 'react-native-toast-message';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { SheetOverlay } from './SheetOverlay';
 import { createRequiredContext } from '../../providers/createRequiredContext';
 
@@ -68,6 +69,7 @@ export function SheetProvider({ children }: PropsWithChildren) {
           {sheet.content}
         </SheetOverlay>
       ))}
+      <DoubleTapGuard sheetCount={sheets.length} />
     </SheetContext>
   );
 }
