@@ -5,6 +5,7 @@ import {
   openTab,
   pressControl,
   pressKeys,
+  saveAmount,
   typeText,
 } from '../helpers/interactions';
 import { launchApp } from '../helpers/launchApp';
@@ -32,6 +33,15 @@ describe('the note bar on Home', () => {
     await pressControl('Save ₦500');
 
     expect(getNoteField()).toHaveDisplayValue('');
+  });
+
+  it('hides the previous save’s toast when it refuses a note', async () => {
+    await launchApp();
+    await saveAmount('Money In', '500');
+
+    await suggestNote('rice');
+
+    expect(screen.queryByRole('status')).toBeNull();
   });
 
   it('keeps a note whose form was left, also when another note is saved', async () => {

@@ -6,7 +6,6 @@ import { StatementSheet } from './StatementSheet';
 import type { Customer } from '../../domain/records';
 import { useAction } from '../../hooks/useAction';
 import { useCallCustomer } from '../../hooks/useCallCustomer';
-import { useFeedback } from '../../hooks/useFeedback';
 import { useRuntime } from '../../providers/runtime';
 import { readReminderDetails } from '../../services/reminders/composeReminder';
 import { AppText } from '../ui/AppText';
@@ -49,18 +48,10 @@ interface ActionTileProps {
 }
 
 function ActionTile({ icon, label, onPress }: ActionTileProps) {
-  const { hideToast } = useFeedback();
-
-  function handlePress() {
-    // The Undo button of a payment's toast would otherwise cover the sheet's own buttons.
-    hideToast();
-    onPress();
-  }
-
   return (
     <Pressable
       role="button"
-      onPress={handlePress}
+      onPress={() => onPress()}
       className="min-h-16 flex-1 items-center gap-1 rounded-button border border-border bg-surface px-1 py-2.5 active:opacity-60"
     >
       <Icon name={icon} color="brand" size={24} />

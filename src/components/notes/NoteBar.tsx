@@ -13,6 +13,7 @@ import {
 } from '../../domain/notes/suggestFromNote';
 import type { Customer } from '../../domain/records';
 import { useAction } from '../../hooks/useAction';
+import { useFeedback } from '../../hooks/useFeedback';
 import type { RootStackParamList } from '../../navigation/routes';
 import { useRuntime } from '../../providers/runtime';
 import { useOpenSheet } from '../ui/SheetProvider';
@@ -33,6 +34,7 @@ export function NoteBar({ text, onChangeText, onEntry, onPayment }: Props) {
   const { t } = useTranslation();
   const { database, haptics } = useRuntime();
   const openSheet = useOpenSheet();
+  const { hideToast } = useFeedback();
   const [refusal, setRefusal] = useState<NoteRefusal>();
 
   async function suggestPayment({ amountKobo, paymentMethod, payers }: PaymentSuggestion) {
@@ -53,6 +55,8 @@ export function NoteBar({ text, onChangeText, onEntry, onPayment }: Props) {
   const { run: suggest } = useAction(async () => {
     const suggestion = suggestFromNote(text, await database.read(selectCustomers));
     if (suggestion.kind === 'refusal') {
+      // On a short screen, the previous save's toast would cover the message.
+      hideToast();
       setRefusal(suggestion);
       haptics.playEffect('error');
       return;
