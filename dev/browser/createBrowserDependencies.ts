@@ -1,6 +1,7 @@
 import { createHttpApi } from '../../src/api/httpApi';
 import { createGoogleStandIn, getDevelopmentServerUrl } from '../api/developmentServer';
 import { prefixStorageKeys } from '../prefixStorageKeys';
+import { browserAudioPlayer, browserMicrophone, browserVoiceFiles } from './audio';
 import { browserBackButton } from './backButton';
 import { BrowserDateControl } from './BrowserDateControl';
 import { pickBrowserFile } from './filePicker';
@@ -21,10 +22,12 @@ export function createBrowserDependencies(): AppDependencies {
   return {
     ...portableDependencies,
     api: createHttpApi(serverUrl),
+    audioPlayer: browserAudioPlayer,
     backButton: browserBackButton,
     datePicker: { kind: 'inline', Control: BrowserDateControl },
     googleSignIn: createGoogleStandIn(serverUrl, promptForLogin),
     links: browserLinks,
+    microphone: browserMicrophone,
     network: browserNetwork,
     notifications: createBrowserNotifications(),
     pdfSharing: browserPdfSharing,
@@ -32,5 +35,6 @@ export function createBrowserDependencies(): AppDependencies {
     secureStorage: prefixStorageKeys(portableDependencies.keyValueStorage, 'secure.'),
     screenLock: browserScreenLock,
     sharing: browserSharing,
+    voiceFiles: browserVoiceFiles,
   };
 }

@@ -1,16 +1,19 @@
 import type { AppStateSource } from './appState';
+import type { AudioPlayer } from './audioPlayer';
 import type { BackButton } from './backButton';
 import type { DatePicker } from './datePicker';
 import type { PickFile } from './filePicker';
 import type { GoogleSignIn } from './googleSignIn';
 import type { Haptics } from './haptics';
 import type { Links } from './links';
+import type { Microphone } from './microphone';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { PdfSharing } from './pdf';
 import type { ScreenLock } from './screenLock';
 import type { Sharing } from './sharing';
 import type { SqlConnection } from './sqlConnection';
+import type { VoiceFiles } from './voiceFiles';
 import type { Api } from '../api/api';
 
 export interface KeyValueStorage {
@@ -36,6 +39,7 @@ export interface AppDependencies {
   pickFile: PickFile;
   api: Api;
   appState: AppStateSource;
+  audioPlayer: AudioPlayer;
   backButton: BackButton;
   /** The WhatsApp bot's number in E.164. Null when the build has none. */
   botPhone: string | null;
@@ -44,9 +48,11 @@ export interface AppDependencies {
   googleSignIn: GoogleSignIn | null;
   haptics: Haptics;
   links: Links;
+  microphone: Microphone;
   network: Network;
   notifications: Notifications;
   pdfSharing: PdfSharing;
   screenLock: ScreenLock;
   sharing: Sharing;
+  voiceFiles: VoiceFiles;
 }

@@ -1,5 +1,6 @@
 import type { ExpenseCategory, PaymentMethod, TransactionSource } from './records';
 import type { SettlementKind } from './transactionKinds';
+import type { VoiceNoteChoice } from './voiceNotes';
 
 // A draft is what a form hands to a service. An omitted `occurredAt` means the time of the save.
 
@@ -17,15 +18,19 @@ interface DraftBase {
   source?: TransactionSource;
 }
 
-interface SaleDraft extends DraftBase {
-  type: 'sale';
+interface EntryDraftBase extends DraftBase {
   quantity?: number | null;
+  /** An edit that omits it keeps the stored note. */
+  voiceNote?: VoiceNoteChoice | null;
+}
+
+interface SaleDraft extends EntryDraftBase {
+  type: 'sale';
   paymentMethod: PaymentMethod;
 }
 
-interface ExpenseDraft extends DraftBase {
+interface ExpenseDraft extends EntryDraftBase {
   type: 'expense';
-  quantity?: number | null;
   paymentMethod: PaymentMethod;
   category: ExpenseCategory;
 }
@@ -35,9 +40,8 @@ export interface Deposit {
   paymentMethod: PaymentMethod;
 }
 
-interface CreditSaleDraft extends DraftBase {
+interface CreditSaleDraft extends EntryDraftBase {
   type: 'credit_sale';
-  quantity?: number | null;
   customer: CustomerChoice;
   /** Money paid at the time of the sale, saved as a payment. */
   deposit?: Deposit | null;

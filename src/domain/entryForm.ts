@@ -7,6 +7,7 @@ import { parseQuantity } from './quantity';
 import { EXPENSE_CATEGORIES, TRANSACTION_SOURCES, type Transaction } from './records';
 import { ENTRY_TYPES, type EntryType } from './transactionKinds';
 import { customerNameSchema, descriptionSchema, quantitySchema } from './validation';
+import type { VoiceNoteChoice } from './voiceNotes';
 
 const entryFieldsSchema = amountFormSchema.extend({
   type: z.enum(ENTRY_TYPES),
@@ -21,6 +22,7 @@ const entryFieldsSchema = amountFormSchema.extend({
   /** Null means the time of the save. */
   occurredAt: z.number().nullable(),
   source: z.enum(TRANSACTION_SOURCES),
+  voiceNote: z.custom<VoiceNoteChoice | null>(),
   /** The quick note as typed. It is not saved, but it is input that leaving would lose. */
   noteText: z.string(),
 });
@@ -47,9 +49,9 @@ export const entryFormSchema = entryFieldsSchema
   );
 
 function buildDraft(fields: z.output<typeof entryFieldsSchema>): EntryDraft {
-  const { type, amount, description, quantity, occurredAt, source } = fields;
+  const { type, amount, description, quantity, occurredAt, source, voiceNote } = fields;
   const { paymentMethod, category, customer, deposit, dueDate } = fields;
-  const common = { amountKobo: amount, description, quantity, occurredAt, source };
+  const common = { amountKobo: amount, description, quantity, occurredAt, source, voiceNote };
   switch (type) {
     case 'sale':
       return { ...common, type, paymentMethod };
@@ -74,6 +76,7 @@ export function createBlankEntryValues(type: EntryType): EntryFormValues {
     dueDate: null,
     occurredAt: null,
     source: 'manual',
+    voiceNote: null,
     noteText: '',
   };
 }
@@ -82,7 +85,7 @@ export function createStoredEntryValues(
   type: EntryType,
   transaction: Transaction,
 ): EntryFormValues {
-  const { customerId, customerName } = transaction;
+  const { customerId, customerName, voiceNoteId } = transaction;
   const blank = createBlankEntryValues(type);
   return {
     ...blank,
@@ -96,5 +99,6 @@ export function createStoredEntryValues(
         ? blank.customer
         : { kind: 'existing', id: customerId, name: customerName },
     occurredAt: transaction.occurredAt,
+    voiceNote: voiceNoteId === null ? null : { kind: 'stored', id: voiceNoteId },
   };
 }

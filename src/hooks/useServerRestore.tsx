@@ -30,12 +30,14 @@ export function useServerRestore() {
 
   /** Returns whether the ledger is free for the signed-in account. */
   async function resolveOwnership(): Promise<boolean> {
-    const { hasOtherOwner, isEmpty } = await readLocalSummary(runtime);
+    const { hasOtherOwner, hasRemoteOnlyAudio, isEmpty } = await readLocalSummary(runtime);
     if (!hasOtherOwner) return true;
 
     const choice = isEmpty
       ? 'copy'
-      : await openSheet<OtherOwnerChoice>((close) => <OtherOwnerSheet onClose={close} />);
+      : await openSheet<OtherOwnerChoice>((close) => (
+          <OtherOwnerSheet hasRemoteOnlyAudio={hasRemoteOnlyAudio} onClose={close} />
+        ));
     if (choice === 'copy') {
       await releaseLedger(runtime);
       return true;

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
+import { useAudioCleanupAtStart } from '../hooks/audioCleanup';
 import { useAutomaticBackup } from '../hooks/useAutomaticBackup';
 import { useNotifications } from '../hooks/useNotifications';
 import { CustomersScreen } from '../screens/customers/CustomersScreen';
@@ -14,6 +15,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 /** Stays mounted below every other screen, so it also hosts the work that has no screen. */
 export function Tabs() {
+  useAudioCleanupAtStart();
   useAutomaticBackup();
   useNotifications();
 

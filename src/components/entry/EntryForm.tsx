@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useCallback } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
 import { CategorySelect } from './CategorySelect';
@@ -9,14 +10,18 @@ import { EntryNoteBar } from './EntryNoteBar';
 import { EntrySaveButton } from './EntrySaveButton';
 import { ItemChips } from './ItemChips';
 import { ItemFields } from './ItemFields';
+import { VoiceNoteField } from './VoiceNoteField';
 import type { EntryDraft } from '../../domain/drafts';
 import { entryFormSchema, type EntryFormValues } from '../../domain/entryForm';
+import type { Recording } from '../../domain/voiceNotes';
 import { useFormSubmit, type SaveValues } from '../../hooks/useFormSubmit';
+import { useVoiceRecorder } from '../../hooks/useVoiceRecorder';
 import { AmountFormLayout } from '../amount/AmountFormLayout';
 import { OccurredAtChips } from '../amount/OccurredAtChips';
 import { PaymentMethodChips } from '../amount/PaymentMethodChips';
 import { KIND_APPEARANCES } from '../transactions/kindAppearances';
 import { ChipRow } from '../ui/ChipRow';
+import { RecordButton } from '../voice/RecordButton';
 
 interface Props {
   mode: 'new' | 'edit';
@@ -29,10 +34,23 @@ export function EntryForm({ mode, defaultValues, onSave }: Props) {
   const { submit, isSubmitting, markSaved } = useFormSubmit(form, onSave, {
     customer_ambiguous: 'customer',
   });
-  const [type, source] = useWatch({ control: form.control, name: ['type', 'source'] });
+  const [type, source, voiceNote] = useWatch({
+    control: form.control,
+    name: ['type', 'source', 'voiceNote'],
+  });
   const { tone } = KIND_APPEARANCES[type];
   const isCreditSale = type === 'credit_sale';
   const isFromNote = source === 'note';
+
+  const { setValue } = form;
+  const recorder = useVoiceRecorder(
+    useCallback(
+      (recording: Recording) => setValue('voiceNote', recording, { shouldDirty: true }),
+      [setValue],
+    ),
+  );
+  // A recording that is still running belongs to the record.
+  const saveForm = () => void recorder.stop().then(submit);
 
   return (
     <FormProvider {...form}>
@@ -41,11 +59,15 @@ export function EntryForm({ mode, defaultValues, onSave }: Props) {
         aboveAmount={mode === 'new' && <EntryNoteBar markSaved={markSaved} />}
         tone={tone}
         isFromNote={isFromNote}
-        saveButton={<EntrySaveButton tone={tone} isBusy={isSubmitting} onPress={submit} />}
+        saveButton={<EntrySaveButton tone={tone} isBusy={isSubmitting} onPress={saveForm} />}
       >
         {isCreditSale && <CustomerField />}
         {!isFromNote && <ItemChips type={type} />}
-        <ItemFields type={type} />
+        <VoiceNoteField recorder={recorder} />
+        <ItemFields
+          type={type}
+          trailing={<RecordButton recorder={recorder} hasVoiceNote={voiceNote !== null} />}
+        />
         <ChipRow>
           {type === 'expense' && <CategorySelect />}
           {!isCreditSale && <PaymentMethodChips />}

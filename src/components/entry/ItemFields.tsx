@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +11,13 @@ import { translateFieldError } from '../../i18n/errorMessages';
 import { InlineError } from '../ui/InlineError';
 import { TextField } from '../ui/TextField';
 
-export function ItemFields({ type }: { type: EntryType }) {
+interface Props {
+  type: EntryType;
+  /** A control at the end of the row. */
+  trailing: ReactNode;
+}
+
+export function ItemFields({ type, trailing }: Props) {
   const { t } = useTranslation();
   const applyChanges = useEntryChanges();
   const {
@@ -50,6 +57,7 @@ export function ItemFields({ type }: { type: EntryType }) {
             isInvalid={quantityState.invalid}
           />
         </View>
+        {trailing}
       </View>
       <InlineError message={translateFieldError(t, descriptionState.error)} />
       <InlineError message={translateFieldError(t, quantityState.error)} />

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { KIND_APPEARANCES } from './kindAppearances';
 import type { Transaction } from '../../domain/records';
 import { getTransactionKind } from '../../domain/transactionKinds';
 import { useFormatters } from '../../hooks/useFormatters';
+import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { NumericText } from '../ui/NumericText';
@@ -19,6 +22,7 @@ interface Props {
 }
 
 export function TransactionRowLayout({ transaction, title, subtitle, caption, onPress }: Props) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAmount } = useFormatters();
   const { icon, tone, sign } = KIND_APPEARANCES[getTransactionKind(transaction)];
@@ -35,9 +39,16 @@ export function TransactionRowLayout({ transaction, title, subtitle, caption, on
       onPress={onPress ?? openDetail}
       value={
         <>
-          <NumericText color={sign === '+' ? 'positive' : tone}>
-            {sign + formatAmount(transaction.amount)}
-          </NumericText>
+          <View className="flex-row items-center gap-1">
+            {transaction.voiceNoteId !== null && (
+              <View role="img" aria-label={t('voice.title')}>
+                <Icon name="mic" color="secondary" size={16} />
+              </View>
+            )}
+            <NumericText color={sign === '+' ? 'positive' : tone}>
+              {sign + formatAmount(transaction.amount)}
+            </NumericText>
+          </View>
           {caption !== undefined && (
             <NumericText variant="caption" weight="regular" color="hint" className="text-right">
               {caption}

@@ -5,6 +5,7 @@ import { markAllPending } from './pendingRows';
 import { clearStaging } from './staging';
 import type { SqlConnection } from '../../device/sqlConnection';
 import { selectSingleRow } from '../selectSingleRow';
+import { IS_AUDIO_WAITING } from '../voiceAudio';
 
 export interface LedgerOwner {
   /** The account that holds this ledger's backup. */
@@ -15,7 +16,7 @@ export interface LedgerOwner {
 }
 
 export interface LedgerState extends LedgerOwner {
-  /** Records and edits that exist only on this phone. */
+  /** Records, edits and recordings that exist only on this phone. */
   pendingCount: number;
   /** Rows that undoing a replace would merge back. */
   replacedCount: number;
@@ -32,7 +33,8 @@ export function selectLedgerState(connection: SqlConnection): Promise<LedgerStat
     connection,
     sql`
       SELECT ${OWNER_COLUMNS},
-        ${buildRowCount('live', sql`pending = 1`)} AS pendingCount,
+        ${buildRowCount('live', sql`pending = 1`)}
+          + (SELECT count(*) FROM voiceNotes WHERE ${IS_AUDIO_WAITING}) AS pendingCount,
         ${buildRowCount('replaced')} AS replacedCount
       FROM ledgerOwner`,
   );

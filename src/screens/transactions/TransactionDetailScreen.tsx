@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { AddVoiceNoteCard } from '../../components/transactions/AddVoiceNoteCard';
 import { ShareReceiptButton } from '../../components/transactions/ShareReceiptButton';
 import { TransactionFieldsCard } from '../../components/transactions/TransactionFieldsCard';
 import { TransactionSummaryCard } from '../../components/transactions/TransactionSummaryCard';
+import { VoiceNoteCard } from '../../components/transactions/VoiceNoteCard';
 import { BottomBar } from '../../components/ui/BottomBar';
 import { Button } from '../../components/ui/Button';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -39,6 +41,11 @@ function TransactionDetail({ transaction }: { transaction: Transaction }) {
         <TransactionSummaryCard transaction={transaction} />
         {hasReceipt(transaction) && <ShareReceiptButton transaction={transaction} />}
         <TransactionFieldsCard transaction={transaction} />
+        {transaction.voiceNoteId === null ? (
+          <AddVoiceNoteCard transactionId={transaction.id} />
+        ) : (
+          <VoiceNoteCard transactionId={transaction.id} voiceNoteId={transaction.voiceNoteId} />
+        )}
       </ScrollBody>
       <BottomBar>
         <Button

@@ -16,6 +16,7 @@ export function clearLocalData(
     await context.secureStorage.removeItem(SECURE_STORAGE_KEYS.botToken);
     await context.notifications.cancelAll();
     context.sharing.deleteSharedFiles();
+    await context.voiceFiles.deleteAllExcept([]);
     // Last, so that after any failure the records are still there and the merchant tries again.
     await context.database.write(deleteLedger);
   });

@@ -21,7 +21,10 @@ export interface AccountState {
 }
 
 export interface AccountContext
-  extends AccountState, LedgerContext, Pick<AppDependencies, 'api' | 'network' | 'secureStorage'> {
+  extends
+    AccountState,
+    LedgerContext,
+    Pick<AppDependencies, 'api' | 'network' | 'secureStorage' | 'voiceFiles'> {
   notifications: Pick<AppDependencies['notifications'], 'cancelAll'>;
   sharing: Pick<AppDependencies['sharing'], 'shareFile' | 'deleteSharedFiles'>;
 }

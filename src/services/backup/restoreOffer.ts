@@ -5,6 +5,7 @@ import {
   selectLedgerState,
   setLedgerOwner,
 } from '../../database/backup/ledgerOwner';
+import { hasRemoteOnlyAudio } from '../../database/voiceAudio';
 import { backupSummarySchema, type BackupSummary } from '../../domain/backup/restore';
 import { runExclusively, type AccountContext } from '../account/context';
 import { callWithSession, requireSession } from '../account/session';
@@ -16,6 +17,8 @@ export interface LocalSummary {
   isEmpty: boolean;
   /** Whether the ledger belongs to an account other than the signed-in one. */
   hasOtherOwner: boolean;
+  /** Whether some voice note's audio is only in the owner's backup. */
+  hasRemoteOnlyAudio: boolean;
 }
 
 export function readLocalSummary({
@@ -30,6 +33,7 @@ export function readLocalSummary({
       pendingCount,
       isEmpty: recordCount + replacedCount === 0,
       hasOtherOwner: ownerId !== null && ownerId !== sessionStore.getState().session?.userId,
+      hasRemoteOnlyAudio: await hasRemoteOnlyAudio(connection),
     };
   });
 }

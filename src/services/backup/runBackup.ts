@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { canUpload } from './backupStatus';
 import { createPageRequester } from './pageRequests';
+import { uploadAudio } from './uploadAudio';
 import { hasErrorCode } from '../../api/errors';
 import { selectLedgerOwner, setLastBackupAt } from '../../database/backup/ledgerOwner';
 import {
@@ -10,6 +11,7 @@ import {
   type RowBatch,
 } from '../../database/backup/pendingRows';
 import { expireReplacedRows } from '../../database/backup/replace';
+import { selectWaitingAudio } from '../../database/voiceAudio';
 import {
   encodePage,
   findRejectedIds,
@@ -28,8 +30,8 @@ interface BackupRun {
 }
 
 /**
- * Uploads until no row is pending, rows saved meanwhile included. It holds the mutex for one page
- * at a time, so a sign-out or a restore never waits for a long backup.
+ * Uploads until no row is pending, rows saved meanwhile included, then the voice files. It holds the
+ * mutex for one page or file at a time, so a sign-out or a restore never waits for a long backup.
  */
 export async function runBackup(context: AccountContext): Promise<void> {
   const { backupStore } = context;
@@ -54,7 +56,7 @@ export async function runBackup(context: AccountContext): Promise<void> {
   }
 }
 
-/** Returns whether more rows may be pending. */
+/** Returns whether more rows or files may be pending. */
 async function uploadNextPage(context: AccountContext, run: BackupRun, pageSize: number) {
   const { backupStore, database, sessionStore } = context;
   // An upload would change the counts that the offer shows.
@@ -68,7 +70,8 @@ async function uploadNextPage(context: AccountContext, run: BackupRun, pageSize:
   if (batch === null) {
     // An empty page confirms that the account and its backup still exist.
     if (!run.hasSentPage && owner.lastBackupAt !== null) await uploadBatch(context, null);
-    return false;
+    run.hasSentPage = true;
+    return uploadNextAudio(context, run);
   }
 
   try {
@@ -81,6 +84,18 @@ async function uploadNextPage(context: AccountContext, run: BackupRun, pageSize:
     run.rejectedIds.push(...rejectedIds);
   }
   run.hasSentPage = true;
+  return true;
+}
+
+/** Returns whether more files may be waiting. */
+async function uploadNextAudio(context: AccountContext, run: BackupRun) {
+  const audio = await context.database.read((connection) =>
+    selectWaitingAudio(connection, run.rejectedIds),
+  );
+  if (audio === null) return false;
+  const outcome = await uploadAudio(context, audio);
+  if (outcome === 'uploaded') run.uploadedCount++;
+  if (outcome === 'rejected') run.rejectedIds.push(audio.id);
   return true;
 }
 

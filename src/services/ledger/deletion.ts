@@ -2,6 +2,7 @@ import { assertWithinBalance } from './balanceRules';
 import type { LedgerContext } from './context';
 import { recomputeBalances } from '../../database/customerBalances';
 import { selectTransaction, setTransactionDeleted } from '../../database/transactions';
+import { copyDeletionToVoiceNote } from '../../database/voiceNotes';
 
 export function deleteTransaction(
   { database, getCurrentTime }: LedgerContext,
@@ -11,6 +12,7 @@ export function deleteTransaction(
     const now = getCurrentTime();
     const { customerId } = await selectTransaction(connection, transactionId);
     await setTransactionDeleted(connection, transactionId, true, now);
+    await copyDeletionToVoiceNote(connection, transactionId, now);
     await recomputeBalances(connection, [customerId], now);
   });
 }
@@ -27,6 +29,7 @@ export function undeleteTransaction(
     const now = getCurrentTime();
     await assertWithinBalance(connection, transaction);
     await setTransactionDeleted(connection, transactionId, false, now);
+    await copyDeletionToVoiceNote(connection, transactionId, now);
     await recomputeBalances(connection, [transaction.customerId], now);
   });
 }

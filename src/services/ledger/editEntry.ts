@@ -4,6 +4,7 @@ import { resolveCustomer } from './resolveCustomer';
 import { recomputeBalances } from '../../database/customerBalances';
 import { selectTransaction, updateTransaction } from '../../database/transactions';
 import type { EntryDraft } from '../../domain/drafts';
+import { replaceVoiceNote } from '../voice/saveVoiceNote';
 
 /** Rewrites a sale, expense or credit sale. An omitted `occurredAt` keeps the stored one. */
 export function editEntry(
@@ -23,6 +24,7 @@ export function editEntry(
       ...buildEntryFields(draft),
       customerId: customer?.id ?? null,
       occurredAt: draft.occurredAt ?? previous.occurredAt,
+      voiceNoteId: await replaceVoiceNote(connection, previous.voiceNoteId, draft.voiceNote, now),
     };
     await updateTransaction(connection, edited, now);
     await recomputeBalances(connection, [previous.customerId, edited.customerId], now);

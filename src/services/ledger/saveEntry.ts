@@ -9,6 +9,7 @@ import type { Deposit, EntryDraft } from '../../domain/drafts';
 import { LedgerError } from '../../domain/errors';
 import type { TransactionFields } from '../../domain/records';
 import { amountSchema, validateInput } from '../../domain/validation';
+import { replaceVoiceNote } from '../voice/saveVoiceNote';
 
 /** Saves a new sale, expense or credit sale, with its customer and deposit, in one transaction. */
 export function saveEntry(context: LedgerContext, draft: EntryDraft): Promise<SaveResult> {
@@ -19,7 +20,7 @@ export function saveEntry(context: LedgerContext, draft: EntryDraft): Promise<Sa
       id: context.generateId(),
       customerId: null,
       occurredAt: draft.occurredAt ?? now,
-      voiceNoteId: null,
+      voiceNoteId: await replaceVoiceNote(connection, null, draft.voiceNote, now),
       source: draft.source ?? 'manual',
     };
     if (draft.type !== 'credit_sale') {

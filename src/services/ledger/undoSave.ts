@@ -7,6 +7,7 @@ import {
   upsertCustomer,
 } from '../../database/customers';
 import { selectTransaction, setTransactionDeleted } from '../../database/transactions';
+import { copyDeletionToVoiceNote } from '../../database/voiceNotes';
 
 /** What a save added and overwrote, which is all that `undoSave` needs. */
 export interface SaveResult {
@@ -31,6 +32,7 @@ export function undoSave(
     for (const id of transactionIds) {
       customerIds.push((await selectTransaction(connection, id)).customerId);
       await setTransactionDeleted(connection, id, true, now);
+      await copyDeletionToVoiceNote(connection, id, now);
     }
     await recomputeBalances(connection, customerIds, now);
     if (customer === null) return;

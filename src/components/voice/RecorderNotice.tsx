@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useAction } from '../../hooks/useAction';
+import { useRuntime } from '../../providers/runtime';
+import type { VoiceRecorder } from '../../services/voice/voiceRecorder';
+import { AppText } from '../ui/AppText';
+import { InlineError } from '../ui/InlineError';
+import { TextButton } from '../ui/TextButton';
+
+/** Says why the last press left no recording. */
+export function RecorderNotice({ recorder }: { recorder: VoiceRecorder }) {
+  const { t } = useTranslation();
+  const { links } = useRuntime();
+  const { run: openSettings } = useAction(() => links.openAppSettings());
+  const notice = useStore(recorder.store, (state) => state.notice);
+
+  switch (notice) {
+    case null:
+      return null;
+    case 'granted':
+    case 'tooShort':
+      return (
+        <AppText aria-live="polite" variant="small" weight="semibold" color="brand">
+          {t(`voice.${notice}`)}
+        </AppText>
+      );
+    case 'denied':
+      return (
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1">
+            <InlineError message={t('voice.denied')} />
+          </View>
+          <TextButton label={t('voice.allow')} onPress={openSettings} />
+        </View>
+      );
+    case 'storageFull':
+      return <InlineError message={t('errors.storage_full')} />;
+    case 'failed':
+      return <InlineError message={t('voice.recordFailed')} />;
+  }
+}
