@@ -28,7 +28,7 @@ const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
-  -- Up to 16 MB. A restore inserts into every index in random order, and the default is 2 MB.
+  -- Up to 16 MB. A restore inserts ids into their index in random order, and the default is 2 MB.
   PRAGMA cache_size = -16000;
 `;
 

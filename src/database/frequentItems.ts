@@ -5,6 +5,8 @@ import type { SqlConnection } from '../device/sqlConnection';
 import type { FrequentItem } from '../domain/listing';
 import type { TransactionType } from '../domain/records';
 
+/** Ends the scan on a ledger with few descriptions. */
+const MAX_SCANNED_ROW_COUNT = 10_000;
 const RECENT_ROW_COUNT = 300;
 const ITEM_COUNT = 10;
 
@@ -24,6 +26,10 @@ export function selectFrequentItems(
         FROM transactions INDEXED BY transactionsByTime
         WHERE deletedAt IS NULL AND searchKey <> ''
           AND type IN (${join(types)}) AND source <> 'opening_balance'
+          AND occurredAt >= coalesce((
+            SELECT occurredAt FROM transactions WHERE deletedAt IS NULL
+            ORDER BY occurredAt DESC LIMIT 1 OFFSET ${MAX_SCANNED_ROW_COUNT}
+          ), ${Number.MIN_SAFE_INTEGER})
         ORDER BY ${NEWEST_FIRST} LIMIT ${RECENT_ROW_COUNT}
       )
       GROUP BY searchKey

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 
 import { selectSingleRow } from './selectSingleRow';
 import { OUT_KOBO, TOTALS_COLUMNS } from './totals';
-import { buildFilterCondition, EXPENSE_CATEGORY } from './transactionFilter';
+import { buildFilterCondition } from './transactionFilter';
 import type { SqlConnection } from '../device/sqlConnection';
 import type { DateRange } from '../domain/dates';
 import type {
@@ -51,9 +51,9 @@ export function selectCategoryTotals(
   range: DateRange,
 ): Promise<CategoryTotal[]> {
   return connection.selectRows(sql`
-    SELECT ${EXPENSE_CATEGORY} AS category, sum(${OUT_KOBO}) AS amountKobo
+    SELECT expenseCategory AS category, sum(${OUT_KOBO}) AS amountKobo
     FROM transactions WHERE ${buildFilterCondition({ type: 'expense', range })}
-    GROUP BY ${EXPENSE_CATEGORY} ORDER BY amountKobo DESC, category`);
+    GROUP BY expenseCategory ORDER BY amountKobo DESC, category`);
 }
 
 /** Ranks cash and credit sales by amount. A sale without a quantity counts as one. */

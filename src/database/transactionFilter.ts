@@ -3,10 +3,6 @@ import sql, { join, type Sql } from 'sql-template-tag';
 import type { TransactionFilter } from '../domain/listing';
 import { foldText } from '../domain/text';
 
-/** An expense without a category counts as `other`. Null for any other type of row. */
-export const EXPENSE_CATEGORY = sql`
-  iif(transactions.type = 'expense', coalesce(category, 'other'), NULL)`;
-
 /** Builds the WHERE condition for the undeleted transactions that match `filter`. */
 export function buildFilterCondition(filter: TransactionFilter): Sql {
   const { type, category, range } = filter;
@@ -14,10 +10,7 @@ export function buildFilterCondition(filter: TransactionFilter): Sql {
   const conditions = [sql`transactions.deletedAt IS NULL`];
 
   if (type) conditions.push(sql`transactions.type = ${type}`);
-  if (category) {
-    // The plain column has an index, and differs from the expression only for `other`.
-    conditions.push(sql`${category === 'other' ? EXPENSE_CATEGORY : sql`category`} = ${category}`);
-  }
+  if (category) conditions.push(sql`expenseCategory = ${category}`);
   if (range) conditions.push(sql`occurredAt >= ${range.start} AND occurredAt < ${range.end}`);
   if (searchKey !== '') {
     // instr, unlike LIKE, treats % and _ as text.

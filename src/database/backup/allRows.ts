@@ -1,4 +1,4 @@
-import sql, { join, type Sql } from 'sql-template-tag';
+import sql, { empty, join, type Sql } from 'sql-template-tag';
 
 import { BACKED_UP_TABLES, joinColumns, type BackedUpTable } from './tables';
 import type { SqlConnection } from '../../device/sqlConnection';
@@ -11,9 +11,11 @@ type TableCopy = 'live' | 'staged' | 'replaced';
 type RecordCounts = Omit<BackupSummary, 'lastBackupAt'>;
 
 /** Builds the expression that counts the matching rows of every backed-up table. */
-export function buildRowCount(copy: TableCopy, condition = sql`TRUE`): Sql {
+export function buildRowCount(copy: TableCopy, condition?: Sql): Sql {
+  // Only without any WHERE does SQLite count a page at a time, instead of a row at a time.
+  const whereClause = condition ? sql`WHERE ${condition}` : empty;
   const counts = BACKED_UP_TABLES.map(
-    (table) => sql`(SELECT count(*) FROM ${table[copy]} WHERE ${condition})`,
+    (table) => sql`(SELECT count(*) FROM ${table[copy]} ${whereClause})`,
   );
   return join(counts, ' + ');
 }

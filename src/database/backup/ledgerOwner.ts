@@ -24,6 +24,14 @@ export interface LedgerState extends LedgerOwner {
 
 const OWNER_COLUMNS = sql`userId AS ownerId, lastBackupAt, isOfferOpen, isNewInstall`;
 
+/** Without an account every row is pending, and counting whole tables is far faster. */
+const PENDING_COUNT = sql`iif(
+  userId IS NULL,
+  ${buildRowCount('live')},
+  ${buildRowCount('live', sql`pending = 1`)}
+    + (SELECT count(*) FROM voiceNotes WHERE ${IS_AUDIO_WAITING})
+)`;
+
 export function selectLedgerOwner(connection: SqlConnection): Promise<LedgerOwner> {
   return selectSingleRow(connection, sql`SELECT ${OWNER_COLUMNS} FROM ledgerOwner`);
 }
@@ -33,8 +41,7 @@ export function selectLedgerState(connection: SqlConnection): Promise<LedgerStat
     connection,
     sql`
       SELECT ${OWNER_COLUMNS},
-        ${buildRowCount('live', sql`pending = 1`)}
-          + (SELECT count(*) FROM voiceNotes WHERE ${IS_AUDIO_WAITING}) AS pendingCount,
+        ${PENDING_COUNT} AS pendingCount,
         ${buildRowCount('replaced')} AS replacedCount
       FROM ledgerOwner`,
   );

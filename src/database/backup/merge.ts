@@ -24,10 +24,11 @@ export async function upsertRows(
   const insertedColumns = joinColumns(table.allColumns);
   const updatedColumns = [...table.versionColumns, 'pending'];
   const incomingValues = joinColumns(updatedColumns, 'excluded.');
-  // SQLite needs the WHERE to tell ON CONFLICT from a join. Identical rows are not rewritten.
+  // In time order, rows append to the indexes and a day's rows share pages of the table.
+  // Identical rows are not rewritten.
   await connection.runStatement(sql`
     INSERT INTO ${table.live} AS local (${insertedColumns}, pending)
-    SELECT ${insertedColumns}, ${Number(isPending)} FROM ${from} WHERE TRUE
+    SELECT ${insertedColumns}, ${Number(isPending)} FROM ${from} ORDER BY updatedAt
     ON CONFLICT (id) DO UPDATE SET (${joinColumns(updatedColumns)}) = (${incomingValues})
     WHERE (${condition}) AND (${joinColumns(updatedColumns, 'local.')}) IS NOT (${incomingValues})`);
 }
@@ -45,6 +46,8 @@ export async function mergeStagedRows(
   source: RestoreSource,
 ): Promise<void> {
   for (const table of BACKED_UP_TABLES) {
+    // Before the upsert, so that a new phone has no rows to check.
+    if (source === 'server') await markLocalOnlyRowsPending(connection, table);
     await upsertRows(connection, table, {
       from: table.staged,
       condition: source === 'server' ? IS_NOT_OLDER : IS_NEWER,
@@ -53,13 +56,15 @@ export async function mergeStagedRows(
   }
 }
 
-/** After a download, the staged rows show exactly which records and audio the server holds. */
+/** After a download, the staged rows show exactly which records the server holds. */
+async function markLocalOnlyRowsPending(connection: SqlConnection, table: BackedUpTable) {
+  await connection.runStatement(sql`
+    UPDATE ${table.live} AS local SET pending = 1
+    WHERE pending = 0 AND ${buildLocalOnlyCondition(table)}`);
+}
+
+/** After a download, the staged rows show exactly which audio the server holds. */
 export async function reconcileWithServer(connection: SqlConnection): Promise<void> {
-  for (const table of BACKED_UP_TABLES) {
-    await connection.runStatement(sql`
-      UPDATE ${table.live} AS local SET pending = 1
-      WHERE pending = 0 AND ${buildLocalOnlyCondition(table)}`);
-  }
   await connection.runStatement(sql`
     UPDATE voiceNotes
     SET remoteKey = (SELECT remoteKey FROM staged_voiceNotes WHERE id = voiceNotes.id)`);

@@ -9,10 +9,12 @@ import type { DecodedPage } from '../../domain/backup/pages';
 export async function stagePage(connection: SqlConnection, page: DecodedPage): Promise<void> {
   for (const { collection, staged, allColumns } of BACKED_UP_TABLES) {
     if (page[collection].length === 0) continue;
-    const values = raw(allColumns.map((column) => `value ->> '${column}'`).join(', '));
+    // Rows are arrays, which spares SQLite from parsing and matching every column's name.
+    const rows = page[collection].map((row) => allColumns.map((column) => row[column] ?? null));
+    const values = raw(allColumns.map((_, index) => `value ->> ${index}`).join(', '));
     await connection.runStatement(sql`
       INSERT OR REPLACE INTO ${staged} (${joinColumns(allColumns)})
-      SELECT ${values} FROM json_each(${JSON.stringify(page[collection])})`);
+      SELECT ${values} FROM json_each(${JSON.stringify(rows)})`);
   }
 }
 

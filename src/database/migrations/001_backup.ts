@@ -22,6 +22,8 @@ CREATE TABLE replaceableVersions (
 CREATE INDEX customersPending ON customers (pending) WHERE pending = 1;
 CREATE INDEX transactionsPending ON transactions (pending) WHERE pending = 1;
 CREATE INDEX voiceNotesPending ON voiceNotes (pending) WHERE pending = 1;
+CREATE INDEX voiceNotesNotUploaded
+  ON voiceNotes (pending) WHERE remoteKey IS NULL AND localPath IS NOT NULL;
 
 -- The account that these records belong to. It commits together with the pending marks.
 CREATE TABLE ledgerOwner (

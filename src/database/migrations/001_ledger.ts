@@ -42,6 +42,8 @@ CREATE TABLE transactions (
   pending INTEGER NOT NULL DEFAULT 1,
   -- Orders a credit sale before a payment with the same occurredAt.
   tieRank INTEGER GENERATED ALWAYS AS (type <> 'credit_sale'),
+  -- A restored expense may have no category.
+  expenseCategory TEXT GENERATED ALWAYS AS (iif(type = 'expense', coalesce(category, 'other'), NULL)),
   balanceChange INTEGER GENERATED ALWAYS AS (
     CASE
       WHEN customerId IS NULL THEN 0
@@ -54,17 +56,23 @@ CREATE TABLE transactions (
 
 -- Each list reads one of these in ledger order. Columns after id let a scan skip the table.
 CREATE INDEX transactionsByTime
-  ON transactions (occurredAt, tieRank, createdAt, id, customerId, searchKey)
+  ON transactions (
+    occurredAt, tieRank, createdAt, id, customerId, searchKey, type, amount, paymentMethod
+  )
   WHERE deletedAt IS NULL;
 CREATE INDEX transactionsByType
-  ON transactions (type, occurredAt, tieRank, createdAt, id)
+  ON transactions (type, occurredAt, tieRank, createdAt, id, amount, source, customerId, searchKey)
   WHERE deletedAt IS NULL;
 CREATE INDEX transactionsByCategory
-  ON transactions (category, occurredAt, tieRank, createdAt, id)
-  WHERE deletedAt IS NULL AND category IS NOT NULL;
+  ON transactions (expenseCategory, occurredAt, tieRank, createdAt, id)
+  WHERE deletedAt IS NULL AND expenseCategory IS NOT NULL;
 CREATE INDEX transactionsByCustomer
-  ON transactions (customerId, deletedAt, occurredAt, tieRank, createdAt, id, type, balanceChange)
+  ON transactions (
+    customerId, deletedAt, occurredAt, tieRank, createdAt, id, type, source, balanceChange
+  )
   WHERE customerId IS NOT NULL;
+CREATE INDEX openingBalances
+  ON transactions (type, createdAt) WHERE source = 'opening_balance' AND deletedAt IS NULL;
 CREATE INDEX transactionsByDeletion ON transactions (deletedAt, id) WHERE deletedAt IS NOT NULL;
 CREATE INDEX transactionsByVoiceNote ON transactions (voiceNoteId) WHERE voiceNoteId IS NOT NULL;
 
