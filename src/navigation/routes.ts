@@ -15,8 +15,8 @@ export type TabParamList = {
   Home: undefined;
   History: Omit<TransactionFilter, 'search'> | undefined;
   Customers: { filter: CustomerFilter } | undefined;
-  /** `date` is any instant in the period. */
-  Reports: { period: ReportPeriod; date: number } | undefined;
+  /** `date` is any instant in the period. Without it, the period is the current one. */
+  Reports: { period: ReportPeriod; date?: number } | undefined;
   Settings: undefined;
 };
 
