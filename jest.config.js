@@ -39,6 +39,8 @@ const BOTH_PLATFORM_TESTS = [
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...common,

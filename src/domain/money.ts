@@ -2,7 +2,7 @@ import type { LedgerErrorCode } from './errors';
 import { normalizeText } from './text';
 
 export const KOBO_PER_NAIRA = 100;
-export const MIN_AMOUNT_KOBO = KOBO_PER_NAIRA;
+export const MIN_AMOUNT_KOBO = 1 * KOBO_PER_NAIRA;
 export const MAX_AMOUNT_KOBO = 100_000_000 * KOBO_PER_NAIRA;
 
 export type ParsedAmount = { ok: true; amountKobo: number } | { ok: false; code: LedgerErrorCode };

@@ -14,11 +14,11 @@ import {
   MAX_NAME_LENGTH,
   MAX_PAYMENT_INSTRUCTIONS_LENGTH,
 } from '../validation';
+import { MAX_VOICE_DURATION_MS } from '../voiceNotes';
 
 // A page is the unit of an upload, of a download and of a backup file.
 
 const MAX_PHONE_LENGTH = 32;
-const MAX_VOICE_DURATION_MS = 60_000;
 const PROFILE_ROW_ID = 1;
 const INSTANT_FIELDS = new Set(['createdAt', 'updatedAt', 'deletedAt', 'occurredAt']);
 
