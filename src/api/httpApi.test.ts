@@ -29,6 +29,38 @@ it('times out after 15 s when the body stalls', async () => {
   expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code: 'timeout' }));
 });
 
+describe('a body that Android’s fetch truncates without an error', () => {
+  const downloadMedia = (fetch) =>
+    createHttpApi('https://server.test', fetch).downloadMedia('token', 'key');
+
+  it('fails when JSON is empty', async () => {
+    const request = getAccount(async () => new Response(''));
+
+    await expect(request).rejects.toMatchObject({ code: 'network_failed' });
+  });
+
+  it('fails when audio is shorter than its Content-Length', async () => {
+    const request = downloadMedia(async () => ({
+      ok: true,
+      headers: new Headers({ 'Content-Length': '8' }),
+      arrayBuffer: async () => new ArrayBuffer(3),
+    }));
+
+    await expect(request).rejects.toMatchObject({ code: 'network_failed' });
+  });
+
+  it('fails when the timeout ends audio of unknown length', async () => {
+    jest.useFakeTimers();
+    const request = downloadMedia(async () => ({
+      ok: true,
+      headers: new Headers(),
+      arrayBuffer: () => jest.runAllTimersAsync().then(() => new ArrayBuffer(3)),
+    }));
+
+    await expect(request).rejects.toMatchObject({ code: 'timeout' });
+  });
+});
+
 it.each([undefined, '', 'api.example.com', 'http://api.example.com'])(
   'sends nothing from a release whose address is %j',
   async (address) => {

@@ -15,6 +15,7 @@ export async function sendRequest<Data>(
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs);
   const { data, error, response } = await startRequest(controller.signal)
+    .then((result) => requireWholeBody(result, controller.signal))
     .catch((cause: unknown) => {
       throw controller.signal.aborted
         ? new ApiError('timeout', `no response within ${timeoutMs} ms`)
@@ -27,4 +28,16 @@ export async function sendRequest<Data>(
   throw error?.code === undefined
     ? new ApiError('service_unavailable', `status ${response.status} came without an error code`)
     : new ApiError(error.code, error.message, error);
+}
+
+/** After a lost connection or an abort, expo/fetch on Android resolves with the bytes so far. */
+function requireWholeBody<Data>(result: RequestResult<Data>, signal: AbortSignal) {
+  const { data, response } = result;
+  // Truncated JSON fails to parse, unless it is empty.
+  const isTruncated =
+    data instanceof ArrayBuffer
+      ? signal.aborted || data.byteLength < Number(response.headers.get('Content-Length'))
+      : response.status === 200 && data === undefined;
+  if (isTruncated) throw new Error('the response body is truncated');
+  return result;
 }
