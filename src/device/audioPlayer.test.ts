@@ -19,3 +19,23 @@ it.each([
 
   expect(listener).toHaveBeenCalledWith(...expectedArguments);
 });
+
+it('reports a play that throws to onError', async () => {
+  const play = () => {
+    throw new Error('Session activation failed');
+  };
+  createAudioPlayer.mockReturnValue({ addListener: jest.fn(), play });
+  const onError = jest.fn();
+
+  (await audioPlayer.openVoiceFile('note.m4a', { onError })).play();
+
+  expect(onError).toHaveBeenCalled();
+});
+
+it('leaves the audio session active for a recording that follows', async () => {
+  createAudioPlayer.mockReturnValue({ addListener: jest.fn() });
+
+  await audioPlayer.openVoiceFile('note.m4a', {});
+
+  expect(createAudioPlayer.mock.lastCall[1]).toMatchObject({ keepAudioSessionActive: true });
+});

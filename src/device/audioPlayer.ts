@@ -25,6 +25,8 @@ export const audioPlayer: AudioPlayer = {
     await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
     const player = createAudioPlayer(getVoiceFile(fileName).uri, {
       updateInterval: PROGRESS_INTERVAL_MS,
+      // Otherwise iOS deactivates the session 100 ms after a pause, which stops a new recording.
+      keepAudioSessionActive: true,
     });
     const subscription = player.addListener('playbackStatusUpdate', (status) => {
       if (status.error) onError();
@@ -33,7 +35,14 @@ export const audioPlayer: AudioPlayer = {
     });
 
     return {
-      play: () => player.play(),
+      play() {
+        try {
+          player.play();
+        } catch {
+          // iOS throws when it cannot activate the audio session, as during a call.
+          onError();
+        }
+      },
       pause: () => player.pause(),
       release() {
         subscription.remove();

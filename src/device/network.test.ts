@@ -9,9 +9,9 @@ jest.mock('@react-native-community/netinfo', () =>
 const emitState = (state) => NetInfo.addEventListener.mock.lastCall[0](state);
 
 it.each([
-  [{ isConnected: false }, true],
-  [{ isConnected: null }, false],
-  [{ isConnected: true, isInternetReachable: false }, false],
+  [{ type: 'none', isConnected: false }, true],
+  [{ type: 'unknown', isConnected: false }, false],
+  [{ type: 'cellular', isConnected: true, isInternetReachable: false }, false],
 ])('reads %j as offline: %s', (state, expected) => {
   const network = createNetwork();
 

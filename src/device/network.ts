@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { NetInfoStateType } from '@react-native-community/netinfo';
 
 export interface Network {
   /** False while the state is unknown, so that a request is attempted. */
@@ -13,9 +13,10 @@ export function createNetwork(): Network {
 
   // The reachability check polls a Google address, which costs the merchant data.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  NetInfo.addEventListener(({ isConnected }) => {
+  NetInfo.addEventListener(({ type }) => {
     const wasOffline = isOffline;
-    isOffline = isConnected === false;
+    // Not `isConnected`, which both platforms report as false for a network of unknown type.
+    isOffline = type === NetInfoStateType.none;
     if (isOffline !== wasOffline) listeners.forEach((listener) => listener());
   });
 

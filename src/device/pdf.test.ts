@@ -32,6 +32,12 @@ it('prints on A4 pages', async () => {
   ]);
 });
 
+it('ignores the phone’s font size', async () => {
+  await pdfSharing.sharePdf(DOCUMENT);
+
+  expect(printToFileAsync.mock.lastCall).toMatchObject([{ textZoom: 100 }]);
+});
+
 it('shares the printed bytes under the given name', async () => {
   await pdfSharing.sharePdf(DOCUMENT);
 

@@ -17,7 +17,9 @@ async function printPdf(html: string): Promise<Uint8Array> {
   const { width, height, margin } = A4_PAGE;
   // iOS takes its margins from this option, and Android from the document's @page rule.
   const margins = { top: margin, right: margin, bottom: margin, left: margin };
-  const { uri } = await printToFileAsync({ html, width, height, margins }).catch((error) => {
+  // Unless it is set, Android's WebView zooms text by the phone's font size, and pages overflow.
+  const options = { html, width, height, margins, textZoom: 100 };
+  const { uri } = await printToFileAsync(options).catch((error) => {
     throw translateStorageError(error);
   });
 

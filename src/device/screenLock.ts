@@ -1,9 +1,4 @@
-import {
-  authenticateAsync,
-  getEnrolledLevelAsync,
-  SecurityLevel,
-  type LocalAuthenticationError,
-} from 'expo-local-authentication';
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 
 import { showSystemUi } from './systemUi';
 
@@ -14,19 +9,12 @@ export interface ScreenLock {
   verifyOwner: (promptMessage: string) => Promise<OwnerVerification>;
 }
 
-const UNAVAILABLE_ERRORS: LocalAuthenticationError[] = [
-  'not_enrolled',
-  'not_available',
-  'passcode_not_set',
-];
-
 export const screenLock: ScreenLock = {
   async verifyOwner(promptMessage) {
     // `isEnrolledAsync` is false on a phone that has only a PIN.
     if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'unavailable';
 
     const result = await showSystemUi(() => authenticateAsync({ promptMessage }));
-    if (result.success) return 'verified';
-    return UNAVAILABLE_ERRORS.includes(result.error) ? 'unavailable' : 'refused';
+    return result.success ? 'verified' : 'refused';
   },
 };

@@ -17,6 +17,10 @@ async function* generateFailingChunks() {
   throw new Error('SQLITE_IOERR');
 }
 
+function throwFullDiskError() {
+  throw new Error('ENOSPC (No space left on device)');
+}
+
 afterEach(() => {
   jest.restoreAllMocks();
   shareAsync.mockReset();
@@ -56,10 +60,11 @@ it('neither shares nor keeps a partly written file', async () => {
   expect(getCachedFile().exists).toBe(false);
 });
 
-it.each(['create', 'write'])('reports a full disk in File.%s as storage_full', async (method) => {
-  jest.spyOn(File.prototype, method).mockImplementation(() => {
-    throw new Error('ENOSPC (No space left on device)');
-  });
+it.each([
+  ['create', throwFullDiskError],
+  ['open', () => ({ writeBytes: throwFullDiskError, close: jest.fn() })],
+])('reports a full disk after File.%s as storage_full', async (method, implementation) => {
+  jest.spyOn(File.prototype, method).mockImplementation(implementation);
 
   await expect(shareChunks([encodeText('a')])).rejects.toMatchObject({ code: 'storage_full' });
 });

@@ -23,6 +23,17 @@ export interface Sharing {
 
 const getSharedDirectory = () => new Directory(Paths.cache, 'shared');
 
+/** Not `File.write` with `append`: on a full disk, iOS raises an Objective-C exception there. */
+async function writeChunks(file: File, chunks: SharedFile['chunks']) {
+  file.create({ intermediates: true, overwrite: true });
+  const handle = file.open();
+  try {
+    for await (const chunk of chunks) handle.writeBytes(chunk);
+  } finally {
+    handle.close();
+  }
+}
+
 export const sharing: Sharing = {
   async shareText(message) {
     await showSystemUi(() => Share.share({ message }));
@@ -31,8 +42,7 @@ export const sharing: Sharing = {
   async shareFile({ fileName, mimeType, chunks }) {
     const file = new File(getSharedDirectory(), fileName);
     try {
-      file.create({ intermediates: true, overwrite: true });
-      for await (const chunk of chunks) file.write(chunk, { append: true });
+      await writeChunks(file, chunks);
     } catch (error) {
       if (file.exists) file.delete();
       throw translateStorageError(error);
