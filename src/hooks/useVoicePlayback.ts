@@ -29,7 +29,8 @@ export function useVoicePlayback(voiceNoteId: string) {
     async (onError: () => void) => {
       isStoppedRef.current = false;
       const fileName = await loadAudio(runtime, voiceNoteId);
-      if (fileName === null) return;
+      // Opening a player changes the audio mode, which on iOS stops a recording begun meanwhile.
+      if (fileName === null || isStoppedRef.current) return;
       const listeners = { onProgress: setProgress, onEnd: stopPlayback, onError };
       playbackRef.current = await runtime.audioPlayer.openVoiceFile(fileName, listeners);
       if (isStoppedRef.current) stopPlayback();

@@ -153,6 +153,19 @@ describe('after a restore', () => {
     expect(device.audioPlayer.isPlaying).toBe(true);
   });
 
+  it('opens no player for a download that ends after the screen closed', async () => {
+    let finishDownload;
+    device.api.downloadMedia = () => new Promise((resolve) => (finishDownload = resolve));
+    await openTab('Home');
+    await pressControl(/Rice/);
+    await pressControl('Play the voice note');
+    await pressControl('Back');
+
+    await runAndFlush(() => finishDownload(Uint8Array.of(1)));
+
+    expect(device.audioPlayer.listeners).toBeNull();
+  });
+
   it('warns that copying to another account loses audio', async () => {
     await pressControl(/^Account/);
     await pressControl(/Your records stay on this phone/);

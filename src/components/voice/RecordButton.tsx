@@ -5,6 +5,13 @@ import { useStore } from 'zustand';
 import type { VoiceRecorder } from '../../services/voice/voiceRecorder';
 import { Icon } from '../ui/Icon';
 
+declare module 'react-native' {
+  interface PressableProps {
+    /** React Native implements it, and declares it only in its opt-in strict types. */
+    blockNativeResponder?: boolean;
+  }
+}
+
 /** A thumb drifts while the phone is lifted to the mouth. */
 const PRESS_RETENTION_OFFSET = 200;
 
@@ -28,6 +35,8 @@ export function RecordButton({ recorder, hasVoiceNote = false }: Props) {
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={toggleRecording}
       onAccessibilityTap={toggleRecording}
+      // Without these two, the scroll view takes a drifting thumb and the recording ends.
+      blockNativeResponder
       cancelable={false}
       pressRetentionOffset={PRESS_RETENTION_OFFSET}
       onPressIn={() => void recorder.start()}
