@@ -1,7 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { launchBotScreen, launchLinkedBot, submitLinkCode } from '../helpers/botInteractions';
-import { getInlineError, getToast, pressControl, runAndFlush } from '../helpers/interactions';
+import {
+  getInlineError,
+  getToast,
+  pressControl,
+  runAndFlush,
+  typeText,
+} from '../helpers/interactions';
 import { buildBotDebt, failNextCall } from '../helpers/testBot';
 
 const getDebtRow = (name) => screen.getByRole('checkbox', { name });
@@ -21,6 +27,14 @@ describe('linking', () => {
     await launchBotScreen({ dependencies: { botPhone: null } });
 
     expect(screen.queryByText('Open the chat')).toBeNull();
+  });
+
+  it('shows only the code of a pasted reply', async () => {
+    await launchBotScreen();
+
+    await typeText('Link code', 'Your link code is ZHS2V2RK. Do not share it.');
+
+    expect(screen.getByLabelText('Link code')).toHaveDisplayValue('ZHS2V2RK');
   });
 
   it('says that a wrong code is invalid', async () => {

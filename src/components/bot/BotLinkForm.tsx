@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { BotIntroduction } from './BotIntroduction';
 import { OpenChatButton } from './OpenChatButton';
+import { parseLinkCode } from '../../domain/bot/linkCode';
 import { useInlineAction } from '../../hooks/useInlineAction';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useRuntime } from '../../providers/runtime';
@@ -26,7 +27,8 @@ export function BotLinkForm({ isRevoked }: { isRevoked: boolean }) {
   const link = useInlineAction<void>(() => linkBot(runtime, codeText));
 
   function changeCode(text: string) {
-    setCodeText(text);
+    // WhatsApp copies only whole messages.
+    setCodeText(parseLinkCode(text) ?? text);
     link.setErrorMessage(undefined);
   }
 
