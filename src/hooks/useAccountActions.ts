@@ -1,14 +1,17 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useSession } from './accountState';
 import { useAction } from './useAction';
 import { useConfirm } from './useConfirm';
 import { useConfirmRemoval } from './useConfirmRemoval';
 import { useFeedback } from './useFeedback';
+import { useSignOutOthers } from './useSignOutOthers';
+import { formatPhone } from '../domain/phone';
 import { useRuntime } from '../providers/runtime';
 import { clearLocalData } from '../services/account/clearLocalData';
 import { assertOnline } from '../services/account/session';
-import { deleteAccount, signOut, signOutOtherPhones } from '../services/account/signOut';
+import { deleteAccount, signOut } from '../services/account/signOut';
 
 /** The Account screen's actions. Each asks first. */
 export function useAccountActions() {
@@ -18,6 +21,7 @@ export function useAccountActions() {
   const requestConfirmation = useConfirm();
   const confirmRemoval = useConfirmRemoval();
   const { showSuccess } = useFeedback();
+  const phone = useSession()?.phone;
 
   return {
     signOut: useAction(async () => {
@@ -33,17 +37,9 @@ export function useAccountActions() {
       showSuccess(t('account.signedOut'));
     }),
 
-    signOutOthers: useAction(async () => {
-      assertOnline(runtime);
-      const isConfirmed = await requestConfirmation({
-        title: t('account.signOutOthersTitle'),
-        message: t('account.signOutOthersMessage'),
-        confirmLabel: t('account.signOutOthers'),
-      });
-      if (!isConfirmed) return;
-      await signOutOtherPhones(runtime);
-      showSuccess(t('account.othersSignedOut'));
-    }),
+    signOutOthers: useSignOutOthers(
+      phone ? t('account.lostSimWarning', { phone: formatPhone(phone) }) : undefined,
+    ),
 
     removeRecords: useAction(async () => {
       if (!(await confirmRemoval(t('account.removeMessage')))) return;

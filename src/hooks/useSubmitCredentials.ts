@@ -1,8 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useSession } from './accountState';
 import { useAction } from './useAction';
 import { useFeedback } from './useFeedback';
+import { useSignOutOthers } from './useSignOutOthers';
 import type { Credentials } from '../api/api';
 import type { CredentialPurpose } from '../domain/signIn';
 import { useRuntime } from '../providers/runtime';
@@ -15,20 +17,25 @@ export function useSubmitCredentials(purpose: CredentialPurpose) {
   const runtime = useRuntime();
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
+  const signOutOthers = useSignOutOthers();
+  const hasPhone = Boolean(useSession()?.phone);
 
-  return async function submitCredentials(credentials: Credentials) {
-    if (purpose === 'signIn') {
-      await signIn(runtime, credentials);
-    } else {
-      await linkIdentity(runtime, credentials);
-      showSuccess(t('account.linked'));
-    }
-    // On a slow link the merchant may have gone back and opened a form meanwhile.
+  // On a slow link the merchant may have gone back and opened a form, so both check the focus.
+  async function submitSignIn(credentials: Credentials) {
+    await signIn(runtime, credentials);
+    if (navigation.isFocused()) navigation.dispatch(StackActions.popToTop());
+  }
+
+  async function submitLink(credentials: Credentials) {
+    await linkIdentity(runtime, credentials);
+    showSuccess(t('account.linked'));
     if (!navigation.isFocused()) return;
-    navigation.dispatch(
-      purpose === 'signIn' ? StackActions.popToTop() : StackActions.popTo('Account'),
-    );
-  };
+    navigation.dispatch(StackActions.popTo('Account'));
+    // A session that the replaced number opened stays valid until it is signed out.
+    if (hasPhone && 'phone' in credentials) signOutOthers.run();
+  }
+
+  return purpose === 'signIn' ? submitSignIn : submitLink;
 }
 
 export function useGoogleSignIn(purpose: CredentialPurpose) {

@@ -10,6 +10,7 @@ import {
 import {
   getInlineError,
   getToast,
+  openTab,
   pressControl,
   runAndFlush,
   typeText,
@@ -50,6 +51,15 @@ describe('sign-in', () => {
     expect(getInlineError()).toHaveTextContent(/That code is wrong/);
   });
 
+  it('starts a new code when a digit follows a wrong one', async () => {
+    await requestCode();
+    await typeText('6-digit code', '000000');
+
+    await typeText('6-digit code', '0000004');
+
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('4');
+  });
+
   it('signs in with a pasted SMS, resent after the countdown', async () => {
     await requestCode('+234 803-000-1122');
     await runAndFlush(() => jest.advanceTimersByTimeAsync(18_000));
@@ -60,6 +70,21 @@ describe('sign-in', () => {
     await typeText('6-digit code', `For 10 minutes: ${app.server.getSmsCode(TEST_PHONE)}`);
 
     expect(getToast()).toHaveTextContent('Signed in. Backup is on');
+  });
+});
+
+describe('on a new phone', () => {
+  beforeEach(() => launchWithServer());
+
+  it.each([
+    ['Settings', 'New phone? Get your records back'],
+    ['Home', 'Backup is off'],
+  ])('%s opens sign-in with one tap on “%s”', async (tab, label) => {
+    await openTab(tab);
+
+    await pressControl(label);
+
+    expect(screen.getByLabelText('Phone number')).toBeVisible();
   });
 });
 
@@ -99,6 +124,29 @@ describe('the Account screen', () => {
     await pressControl('Sign out other phones');
 
     await expect(otherPhone.restore()).rejects.toMatchObject({ code: 'unauthorized' });
+  });
+
+  it('warns that a lost SIM can sign in again', async () => {
+    await signInByPhone((await launchWithServer()).server);
+    await pressControl('Account');
+
+    await pressControl('Sign out other phones');
+
+    expect(screen.getByText(/^Whoever has the SIM of 0803 000 1122/)).toBeVisible();
+  });
+
+  it('offers to sign out other phones after the number changes', async () => {
+    const { server, device } = await launchWithServer();
+    const signOutOthers = jest.spyOn(device.api, 'signOutOthers');
+    await signInByPhone(server);
+    await pressControl('Account');
+    await pressControl(TEST_PHONE);
+    await requestCode('0805 111 2233');
+    await typeText('6-digit code', server.getSmsCode('0805 111 2233'));
+
+    await pressControl('Sign out other phones');
+
+    expect(signOutOthers).toHaveBeenCalledTimes(1);
   });
 
   it('warns about what is not backed up before it removes the records', async () => {

@@ -19,6 +19,12 @@ export function CodeField({ code, isInvalid, onChange }: Props) {
     return index === code.length ? 'border-2 border-brand' : 'border border-hint';
   }
 
+  function changeText(text: string) {
+    // Typing or pasting after a refused code starts a new one, without six backspaces.
+    const startsNewCode = isInvalid && code.length === SMS_CODE_LENGTH && text.startsWith(code);
+    onChange(extractSmsCode(startsNewCode ? text.slice(SMS_CODE_LENGTH) : text));
+  }
+
   return (
     <View>
       <View aria-hidden className="flex-row justify-center gap-2">
@@ -36,7 +42,7 @@ export function CodeField({ code, isInvalid, onChange }: Props) {
       <TextInput
         aria-label={t('signIn.codeLabel')}
         value={code}
-        onChangeText={(text) => onChange(extractSmsCode(text))}
+        onChangeText={changeText}
         autoFocus
         caretHidden
         autoComplete="one-time-code"

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { NewPhoneButton } from './NewPhoneButton';
 import { RestoreProgress } from './RestoreProgress';
 import { useBackupState } from '../../hooks/accountState';
 import { useAction } from '../../hooks/useAction';
@@ -28,10 +30,13 @@ export function BackupCardActions() {
       return <RestoreProgress />;
     case 'signedOut':
       return (
-        <Button
-          label={t('backup.signIn')}
-          onPress={() => navigation.navigate('SignIn', { purpose: 'signIn' })}
-        />
+        <View>
+          <Button
+            label={t('backup.signIn')}
+            onPress={() => navigation.navigate('SignIn', { purpose: 'signIn' })}
+          />
+          <NewPhoneButton />
+        </View>
       );
     case 'setupPending':
       return <Button label={t('backup.finishSetup')} isBusy={isOfferRunning} onPress={showOffer} />;

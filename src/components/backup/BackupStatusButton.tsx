@@ -15,13 +15,14 @@ export function BackupStatusButton() {
   const count = ledger.pendingCount;
   const expectsBackups = status !== 'signedOut' || ledger.ownerId !== null;
 
+  function openBackup() {
+    if (status === 'signedOut') navigation.navigate('SignIn', { purpose: 'signIn' });
+    else navigation.navigate('Tabs', { screen: 'Settings' });
+  }
+
   return (
     <View>
-      <IconButton
-        icon={icon}
-        label={title}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
-      />
+      <IconButton icon={icon} label={title} onPress={openBackup} />
       {expectsBackups && count > 0 && (
         <View aria-hidden className="pointer-events-none absolute -right-2 -top-2 w-16 items-end">
           <Badge tone={tone} label={count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : `${count}`} />

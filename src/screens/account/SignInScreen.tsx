@@ -46,6 +46,7 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>) 
   }
 
   const isSignIn = purpose === 'signIn';
+  const showsGoogle = isSignIn && google.isAvailable;
   return (
     <Screen>
       <ScreenHeader
@@ -66,13 +67,14 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>) 
           placeholder={EXAMPLE_PHONE}
           inputMode="tel"
           autoComplete="tel"
+          autoFocus={!showsGoogle}
           value={field.value}
           onChangeText={changePhone}
           onSubmitEditing={() => sendCode.run()}
           errorMessage={translateFieldError(t, fieldState.error) ?? sendCode.errorMessage}
         />
         <Button label={t('signIn.sendCode')} isBusy={sendCode.isRunning} onPress={sendCode.run} />
-        {isSignIn && google.isAvailable && (
+        {showsGoogle && (
           <>
             <AppText variant="caption" color="hint" className="text-center">
               {t('signIn.or')}
