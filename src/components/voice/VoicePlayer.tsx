@@ -27,7 +27,7 @@ export function VoicePlayer({ note: { id, durationMs }, onDelete }: Props) {
   const { icon, label } = describeControl();
 
   return (
-    <View>
+    <View className="gap-1">
       <View className="flex-row items-center">
         <Pressable
           role="button"
