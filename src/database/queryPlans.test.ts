@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 
+import { selectTotalsByMethod } from './reportTotals';
 import { createTestLedger } from '../../tests/helpers/testLedger';
 import { NOW } from '../../tests/helpers/time';
 import { getDayRange } from '../domain/dates';
@@ -75,4 +76,12 @@ it.each([
     expect.stringMatching(`^SEARCH ${indexName} .*\\(occurredAt,tieRank,createdAt,id\\)<`),
     expect.stringMatching(`^SEARCH ${indexName} .*occurredAt>.*occurredAt<`),
   ]);
+});
+
+it('totals a report by payment method without sorting', async () => {
+  const steps = await listPlanSteps((connection) =>
+    selectTotalsByMethod(connection, getDayRange(NOW)),
+  );
+
+  expect(steps).toEqual([`SEARCH transactionsByMethod (<expr>=? AND ${DAY_BOUNDS})`]);
 });

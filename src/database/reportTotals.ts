@@ -1,10 +1,11 @@
-import sql from 'sql-template-tag';
+import sql, { join } from 'sql-template-tag';
 
 import { selectSingleRow } from './selectSingleRow';
 import { OUT_KOBO, TOTALS_COLUMNS } from './totals';
 import { buildFilterCondition } from './transactionFilter';
 import type { SqlConnection } from '../device/sqlConnection';
 import type { DateRange } from '../domain/dates';
+import { PAYMENT_METHODS } from '../domain/records';
 import type {
   CategoryTotal,
   CreditTotals,
@@ -24,7 +25,8 @@ export function selectTotalsByMethod(
 ): Promise<MethodTotals[]> {
   return connection.selectRows(sql`
     SELECT coalesce(paymentMethod, 'cash') AS method, ${TOTALS_COLUMNS}
-    FROM transactions WHERE ${buildFilterCondition({ range })}
+    FROM transactions
+    WHERE method IN (${join([...PAYMENT_METHODS])}) AND ${buildFilterCondition({ range })}
     GROUP BY method HAVING inKobo > 0 OR outKobo > 0`);
 }
 

@@ -56,12 +56,13 @@ CREATE TABLE transactions (
 
 -- Each list reads one of these in ledger order. Columns after id let a scan skip the table.
 CREATE INDEX transactionsByTime
-  ON transactions (
-    occurredAt, tieRank, createdAt, id, customerId, searchKey, type, amount, paymentMethod
-  )
+  ON transactions (occurredAt, tieRank, createdAt, id, customerId, searchKey, type, amount)
   WHERE deletedAt IS NULL;
 CREATE INDEX transactionsByType
-  ON transactions (type, occurredAt, tieRank, createdAt, id, amount, source, customerId, searchKey)
+  ON transactions (
+    type, occurredAt, tieRank, createdAt, id,
+    amount, source, customerId, searchKey, quantity, description
+  )
   WHERE deletedAt IS NULL;
 CREATE INDEX transactionsByCategory
   ON transactions (expenseCategory, occurredAt, tieRank, createdAt, id)
@@ -71,6 +72,10 @@ CREATE INDEX transactionsByCustomer
     customerId, deletedAt, occurredAt, tieRank, createdAt, id, type, source, balanceChange
   )
   WHERE customerId IS NOT NULL;
+-- Lets a report group a year's rows by payment method without sorting them.
+CREATE INDEX transactionsByMethod
+  ON transactions (coalesce(paymentMethod, 'cash'), occurredAt, type, amount)
+  WHERE deletedAt IS NULL;
 CREATE INDEX openingBalances
   ON transactions (type, createdAt) WHERE source = 'opening_balance' AND deletedAt IS NULL;
 CREATE INDEX transactionsByDeletion ON transactions (deletedAt, id) WHERE deletedAt IS NOT NULL;
