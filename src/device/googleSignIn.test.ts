@@ -15,6 +15,7 @@ jest.mock('expo-auth-session', () => ({
   ...jest.requireActual('expo-auth-session'),
   exchangeCodeAsync: jest.fn(async () => ({ idToken: 'id-token' })),
 }));
+jest.useFakeTimers();
 
 beforeEach(() => {
   process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID = 'android-client';
@@ -75,4 +76,15 @@ it('refuses a redirect with another state', async () => {
   await expect(createGoogleSignIn().requestCredentials()).rejects.toMatchObject({
     code: 'invalid_google_token',
   });
+});
+
+it('fails when the token exchange stalls', async () => {
+  mockRedirect({ code: 'code' });
+  exchangeCodeAsync.mockReturnValueOnce(new Promise(() => undefined));
+  const onError = jest.fn();
+
+  createGoogleSignIn().requestCredentials().catch(onError);
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code: 'invalid_google_token' }));
 });

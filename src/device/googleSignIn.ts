@@ -17,6 +17,9 @@ const ENDPOINTS = {
   tokenEndpoint: 'https://oauth2.googleapis.com/token',
 };
 
+/** `exchangeCodeAsync` takes no signal, and Android's HTTP client has no timeout of its own. */
+const EXCHANGE_TIMEOUT_MS = 15_000;
+
 /** Returns null when the build has no client ID for this platform. */
 export function createGoogleSignIn(): GoogleSignIn | null {
   const clientId = Platform.select<unknown>({
@@ -51,10 +54,11 @@ async function runCodeFlow(clientId: string) {
     throw new Error('the redirect has no valid authorization code', { cause: result.error });
   }
 
-  const { idToken } = await exchangeCodeAsync(
-    { clientId, redirectUri, code, extraParams: { code_verifier: request.codeVerifier } },
-    ENDPOINTS,
-  );
-  if (!idToken) throw new Error('the token response has no id_token');
-  return { idToken, nonce };
+  const extraParams = { code_verifier: request.codeVerifier };
+  const tokens = await Promise.race([
+    exchangeCodeAsync({ clientId, redirectUri, code, extraParams }, ENDPOINTS),
+    new Promise<null>((resolve) => setTimeout(() => resolve(null), EXCHANGE_TIMEOUT_MS)),
+  ]);
+  if (!tokens?.idToken) throw new Error(`no id_token within ${EXCHANGE_TIMEOUT_MS} ms`);
+  return { idToken: tokens.idToken, nonce };
 }
