@@ -1,0 +1,20 @@
+import { test } from './support/fixtures';
+
+test('reports', async ({ app }) => {
+  await app.startWithSampleLedger();
+  await app.openTab('reports');
+  for (const period of ['day', 'month', 'year']) {
+    await app.chooseOption(`reports.${period}.name`);
+    await app.waitForText(`reports.${period}.currentNet`);
+    await app.captureScreen(period);
+  }
+  await app.chooseOption('reports.week.name');
+  await app.waitForText('reports.week.currentNet');
+  await app.capturePages('week');
+
+  await app.pressButton('reports.exportRecords');
+  await app.capturePages('export');
+  await app.setSqliteMode('paused');
+  await app.pressButton('csvExport.share');
+  await app.captureScreen('export-in-progress');
+});
