@@ -41,6 +41,16 @@ it('previews the count and totals of this month', async () => {
   expect(screen.getByText('−₦1,200')).toBeVisible();
 });
 
+it('previews a zero total without a sign', async () => {
+  await launchApp({ seed: (ledger) => ledger.addSale(500_00) });
+  await openTab('History');
+
+  await pressControl('Export');
+
+  expect(screen.getByText('+₦500')).toBeVisible();
+  expect(screen.queryByText('−₦0')).toBeNull();
+});
+
 it('previews a custom range', async () => {
   const { device } = await openExport();
   device.datePicker.openDialog.mockResolvedValue(DECEMBER_DAY);

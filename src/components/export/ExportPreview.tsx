@@ -13,6 +13,8 @@ import { ListRow } from '../ui/ListRow';
 export function ExportPreview({ totals, credit }: { totals: Totals; credit: CreditTotals }) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
+  const formatTotal = (sign: string, totalKobo: number) =>
+    (totalKobo === 0 ? '' : sign) + formatAmount(totalKobo);
 
   if (totals.rowCount === 0) {
     return (
@@ -27,17 +29,17 @@ export function ExportPreview({ totals, credit }: { totals: Totals; credit: Cred
   }
 
   return (
-    <ListCard>
+    <ListCard isOutlined>
       <ListRow
         leading={<IconTile icon="document-text" />}
         title={t('csvExport.recordCount', { count: totals.rowCount })}
         subtitle={t('csvExport.fileDescription')}
       />
       <DetailRow label={t('ledger.in')} color="positive">
-        {`+${formatAmount(totals.inKobo)}`}
+        {formatTotal('+', totals.inKobo)}
       </DetailRow>
       <DetailRow label={t('ledger.out')} color="negative">
-        {`−${formatAmount(totals.outKobo)}`}
+        {formatTotal('−', totals.outKobo)}
       </DetailRow>
       <DetailRow label={t('reports.creditGiven')} color="warning">
         {formatAmount(credit.givenKobo)}
