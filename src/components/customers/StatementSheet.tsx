@@ -41,7 +41,7 @@ export function StatementSheet({ customer, onDone }: { customer: Customer; onDon
       }
     >
       <DateRangeFields range={range} onChange={setRange} customerId={customer.id} />
-      <ListCard>
+      <ListCard isOutlined>
         <DetailRow label={t('settings.language')}>
           <CustomerLanguageChip value={language} onChange={changeLanguage} />
         </DetailRow>

@@ -6,12 +6,14 @@ import { CustomerStatusBadge } from './CustomerStatusBadge';
 import { CustomerSuggestions } from './CustomerSuggestions';
 import type { CustomerChoice } from '../../domain/drafts';
 import { useCustomersNamed } from '../../hooks/customerQueries';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { translateFieldError } from '../../i18n/errorMessages';
 import { TextField } from '../ui/TextField';
 
 /** Edits the form's `customer`: a typed name, with suggestions until one is chosen. */
 export function CustomerField() {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   const {
     field: { ref, value: choice, onChange },
     fieldState: { error },
@@ -30,7 +32,7 @@ export function CustomerField() {
         isLabelHidden
         label={t('entry.customerName')}
         placeholder={t('entry.customerName')}
-        icon="person-outline"
+        icon={isShortScreen ? undefined : 'person-outline'}
         autoCapitalize="words"
         autoCorrect={false}
         value={choice.name}

@@ -31,5 +31,5 @@ export function CustomerStatusBadge({ choice, namesakes }: Props) {
       <Badge tone="brand" label={t('customers.youOweAmount', { amount })} />
     );
   }
-  return <View className="max-w-[55%] py-1">{renderBadge(matches[0])}</View>;
+  return <View className="max-w-[50%] py-1">{renderBadge(matches[0])}</View>;
 }

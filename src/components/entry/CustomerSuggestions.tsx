@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { shortenChipLabel } from './shortenChipLabel';
 import type { CustomerChoice } from '../../domain/drafts';
 import { formatPhone } from '../../domain/phone';
 import type { Customer } from '../../domain/records';
@@ -38,7 +39,7 @@ export function CustomerSuggestions({ typedName, onChoose }: Props) {
           <Chip
             key={customer.id}
             icon="person-circle-outline"
-            label={customer.name}
+            label={shortenChipLabel(customer.name)}
             caption={describeCustomer(customer)}
             onPress={() => onChoose({ kind: 'existing', id: customer.id, name: customer.name })}
           />
@@ -46,7 +47,7 @@ export function CustomerSuggestions({ typedName, onChoose }: Props) {
         {countNamesakes(typedName) > 0 && (
           <Chip
             icon="person-add-outline"
-            label={t('entry.anotherCustomer', { name: typedName.trim() })}
+            label={t('entry.anotherCustomer', { name: shortenChipLabel(typedName.trim()) })}
             onPress={() => onChoose({ kind: 'new', name: typedName })}
           />
         )}

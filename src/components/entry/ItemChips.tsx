@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 
+import { shortenChipLabel } from './shortenChipLabel';
 import { useEntryChanges } from './useEntryChanges';
 import type { EntryFormValues } from '../../domain/entryForm';
 import { applyItem, isItemSelected } from '../../domain/entryItems';
@@ -9,9 +10,6 @@ import { useFrequentItems } from '../../hooks/transactionQueries';
 import { useRuntime } from '../../providers/runtime';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
-
-/** Shortens a long description so that the chip's price stays on screen. */
-const LONG_DESCRIPTION = /^(.{22}).{3,}$/u;
 
 export function ItemChips({ type }: { type: EntryType }) {
   const { haptics } = useRuntime();
@@ -25,7 +23,7 @@ export function ItemChips({ type }: { type: EntryType }) {
       {items.map((item) => (
         <Chip
           key={item.description}
-          label={`${item.description.replace(LONG_DESCRIPTION, '$1…')} ${formatNaira(item.unitPriceKobo)}`}
+          label={`${shortenChipLabel(item.description)} ${formatNaira(item.unitPriceKobo)}`}
           isSelected={isItemSelected(description, item)}
           onPress={() => {
             haptics.playEffect('light');

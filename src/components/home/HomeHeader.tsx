@@ -49,7 +49,7 @@ export function HomeHeader({ totals }: { totals: Totals | undefined }) {
 
 function TotalTile({ icon, label, value }: { icon: IconName; label: string; value: string }) {
   return (
-    <View className="flex-1 flex-row items-center gap-1.5 rounded-field bg-black/20 px-2.5 py-1.5">
+    <View className="flex-1 flex-row items-center gap-1.5 rounded-field bg-black/20 px-2 py-1.5">
       <Icon name={icon} color="inverse" size={24} />
       <View className="flex-1">
         <HeaderFigure size="small" label={label} value={value} />

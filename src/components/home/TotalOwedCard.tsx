@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import type { DebtSummary } from '../../domain/debtSummary';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -10,6 +10,7 @@ import { Card } from '../ui/Card';
 import { FittedText } from '../ui/FittedText';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
+import { RowContent } from '../ui/RowContent';
 
 interface Props {
   summary: DebtSummary;
@@ -19,24 +20,20 @@ interface Props {
 export function TotalOwedCard({ summary, onPress }: Props) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
+  const overdueBadge = summary.overdueCount > 0 && (
+    <Badge tone="negative" label={t('home.lateCount', { lateCount: summary.overdueCount })} />
+  );
+
   return (
     <Pressable role="button" onPress={onPress} className="active:opacity-70">
       <Card className="flex-row items-center gap-3 px-3.5 py-2.5">
         <IconTile icon="people" tone="warning" />
-        <View className="flex-1">
+        <RowContent value={overdueBadge}>
           <AppText variant="caption" color="hint">
             {describeDebtors(t, summary.debtorCount)}
           </AppText>
           <FittedText text={formatAmount(summary.totalOwedKobo)} variant="heading" />
-        </View>
-        {summary.overdueCount > 0 && (
-          <View className="max-w-[30%]">
-            <Badge
-              tone="negative"
-              label={t('home.lateCount', { lateCount: summary.overdueCount })}
-            />
-          </View>
-        )}
+        </RowContent>
         <Icon name="chevron-forward" color="hint" size={16} />
       </Card>
     </Pressable>

@@ -14,7 +14,7 @@ export function PayerSheet({ payers, onPick }: Props) {
   const { t } = useTranslation();
   return (
     <Sheet title={t('settlement.pickCustomer')} message={t('errors.customer_ambiguous')}>
-      <ListCard>
+      <ListCard isOutlined>
         {payers.map((payer) => (
           <CustomerRow key={payer.id} customer={payer} detail="phone" onPress={onPick} />
         ))}

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { CustomerChoice } from '../../domain/drafts';
 import { formatNaira } from '../../domain/money';
@@ -7,7 +6,7 @@ import type { OpeningBalanceValues } from '../../domain/openingBalanceForm';
 import type { Customer } from '../../domain/records';
 import { CustomerRow } from '../customers/CustomerRow';
 import { Button } from '../ui/Button';
-import { CardSegment } from '../ui/CardSegment';
+import { ListCard } from '../ui/ListCard';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 
@@ -27,21 +26,16 @@ export function NamesakeSheet({ values: { name, amount, phone }, namesakes, onCl
       title={t('openingBalances.namesakeTitle')}
       message={t('openingBalances.namesakeMessage', { amount: formatNaira(amount) })}
     >
-      <View className="-mx-4">
-        {namesakes.map((customer, index) => (
-          <CardSegment
+      <ListCard isOutlined>
+        {namesakes.map((customer) => (
+          <CustomerRow
             key={customer.id}
-            isFirst={index === 0}
-            isLast={index === namesakes.length - 1}
-          >
-            <CustomerRow
-              customer={customer}
-              detail="phone"
-              onPress={({ id }) => onClose({ kind: 'existing', id, name })}
-            />
-          </CardSegment>
+            customer={customer}
+            detail="phone"
+            onPress={({ id }) => onClose({ kind: 'existing', id, name })}
+          />
         ))}
-      </View>
+      </ListCard>
       {hasPhoneConflict && <Notice message={t('openingBalances.phoneConflict')} />}
       <Button
         variant="outline"

@@ -19,7 +19,7 @@ export function NetComparison({ report }: { report: Report }) {
   const change = percent === null ? formatAmount(Math.abs(differenceKobo)) : `${percent}%`;
 
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+    <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
       {differenceKobo > 0 && <Badge tone="positive" label={t('reports.increase', { change })} />}
       {differenceKobo < 0 && <Badge tone="negative" label={t('reports.decrease', { change })} />}
       {differenceKobo === 0 && <Badge tone="brand" label={t('reports.noChange')} />}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatNaira } from '../../domain/money';
 import type { Customer } from '../../domain/records';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { CustomerAvatar } from '../customers/CustomerAvatar';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -15,12 +16,13 @@ interface Props {
 
 export function SettlementCustomerCard({ customer, onPress }: Props) {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   const isOverpaid = customer.balance < 0;
   return (
     <Card className="mx-4 mt-3">
       <ListRow
         isCompact
-        leading={<CustomerAvatar name={customer.name} />}
+        leading={!isShortScreen && <CustomerAvatar name={customer.name} />}
         title={customer.name}
         subtitle={onPress && t('settlement.tapToChange')}
         onPress={onPress}

@@ -9,7 +9,8 @@ const getSegmentClassName = tv({
   base: 'mx-4 border-x border-border bg-surface',
   variants: {
     isFirst: { true: 'rounded-t-card border-t', false: 'rounded-t-none border-t-0' },
-    isLast: { true: 'rounded-b-card border-b', false: 'rounded-b-none border-b-0' },
+    // FlashList can place a cell one pixel early, and the margin keeps it off the bottom border.
+    isLast: { true: 'mb-0.5 rounded-b-card border-b', false: 'mb-0 rounded-b-none border-b-0' },
   },
 });
 

@@ -40,7 +40,7 @@ export function DateRangeFields({ range, onChange, customerId }: Props) {
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-x-2 gap-y-3 py-1.5">
+      <View className="flex-row flex-wrap gap-x-1.5 gap-y-3 py-1.5">
         {presets.map(({ name, value }) => (
           <Chip
             key={name}
@@ -51,7 +51,7 @@ export function DateRangeFields({ range, onChange, customerId }: Props) {
           />
         ))}
       </View>
-      <ListCard>
+      <ListCard isOutlined>
         <DetailRow label={t('dates.from')}>
           <DateChip
             title={t('dates.from')}

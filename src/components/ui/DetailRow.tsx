@@ -12,12 +12,15 @@ interface Props {
 }
 
 export function DetailRow({ label, children, color }: Props) {
+  const isText = typeof children === 'string';
   return (
-    <View className="min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-4 px-3.5 py-1.5">
+    <View
+      className={`min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-4 px-3.5 ${isText ? 'py-2.5' : 'py-1.5'}`}
+    >
       <AppText variant="small" color="secondary">
         {label}
       </AppText>
-      {typeof children === 'string' ? (
+      {isText ? (
         <AppText variant="small" weight="semibold" color={color} className="shrink">
           {children}
         </AppText>

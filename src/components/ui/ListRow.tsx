@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { RowContent } from './RowContent';
 import type { TextColor } from '../../theme/tokens';
 
 const ROW_CLASS_NAME = 'min-h-[60px] flex-row items-center gap-3 px-3.5 py-2.5';
+
+const COMPACT_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
 interface Props {
   title: string;
@@ -22,23 +25,28 @@ interface Props {
 
 export function ListRow(props: Props) {
   const { title, subtitle, titleColor, leading, value, trailing, isCompact, onPress } = props;
-  const textLimits = isCompact ? { numberOfLines: 1, maxFontSizeMultiplier: 1.2 } : {};
+  const { fontScale } = useWindowDimensions();
+  const textLimits = isCompact ? COMPACT_TEXT_PROPS : undefined;
+  // A larger font needs more lines for the same words.
+  const scaleLineCount = (lineCount: number) => Math.ceil(lineCount * fontScale);
   const content = (
     <>
       {leading}
-      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
-        <View className="min-w-[45%] flex-1">
-          <AppText weight="semibold" color={titleColor} numberOfLines={2} {...textLimits}>
-            {title}
+      <RowContent value={value} maxFontScale={textLimits?.maxFontSizeMultiplier}>
+        <AppText
+          weight="semibold"
+          color={titleColor}
+          numberOfLines={scaleLineCount(2)}
+          {...textLimits}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="hint" numberOfLines={scaleLineCount(3)} {...textLimits}>
+            {subtitle}
           </AppText>
-          {subtitle ? (
-            <AppText variant="caption" color="hint" numberOfLines={3} {...textLimits}>
-              {subtitle}
-            </AppText>
-          ) : null}
-        </View>
-        {value ? <View className="max-w-full items-end">{value}</View> : null}
-      </View>
+        ) : null}
+      </RowContent>
       {trailing}
     </>
   );

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ErrorView } from './ErrorView';
 import { Skeleton } from './Skeleton';
@@ -10,21 +11,25 @@ export interface QueryViewProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => unknown };
   /** Shown above the loading and error states, where the loaded content draws its own header. */
   fallbackHeader?: ReactNode;
+  /** Cancels a `ScrollBody`'s padding, because the loading and error states have their own. */
+  isInScrollBody?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders a query's loading and error states, and its children once there is data. */
-export function QueryView<Data>({ query, fallbackHeader, children }: QueryViewProps<Data>) {
+export function QueryView<Data>(props: QueryViewProps<Data>) {
+  const { query, fallbackHeader, isInScrollBody = false, children } = props;
   const { t } = useTranslation();
   if (query.error === null && query.data !== undefined) return children(query.data);
+  const fallback = query.error ? (
+    <ErrorView message={translateError(t, query.error)} onRetry={query.refetch} />
+  ) : (
+    <Skeleton />
+  );
   return (
     <>
       {fallbackHeader}
-      {query.error ? (
-        <ErrorView message={translateError(t, query.error)} onRetry={query.refetch} />
-      ) : (
-        <Skeleton />
-      )}
+      {isInScrollBody ? <View className="-m-4 grow">{fallback}</View> : fallback}
     </>
   );
 }

@@ -8,6 +8,9 @@ import { Gradient } from './Gradient';
 import { IconButton } from './IconButton';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 
+/** A longer title, usually a name, is set smaller so that more of it fits on two lines. */
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 interface Props extends PropsWithChildren {
   /** A string is shown as the heading. A control takes the heading's space. */
   title: ReactNode;
@@ -33,7 +36,7 @@ export function ScreenHeader({ title, subtitle, onBack, actions, children }: Pro
           {typeof title === 'string' ? (
             <AppText
               role="heading"
-              variant="title"
+              variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'body' : 'title'}
               weight="bold"
               color="inverse"
               numberOfLines={2}

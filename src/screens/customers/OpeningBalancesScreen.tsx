@@ -43,7 +43,7 @@ export function OpeningBalancesScreen({ navigation }: StackScreenProps<'OpeningB
       <ScrollBody>
         {!lastSave && <Notice icon="book" tone="brand" message={t('openingBalances.hint')} />}
         <OpeningBalanceFields form={form} onSubmit={submit} />
-        <QueryView query={summaryQuery}>
+        <QueryView query={summaryQuery} isInScrollBody>
           {({ latestRows }) => latestRows.length > 0 && <LatestRows rows={latestRows} />}
         </QueryView>
       </ScrollBody>

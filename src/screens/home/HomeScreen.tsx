@@ -25,7 +25,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
       <ScrollBody>
         <ActionTiles />
         <HomeNoteBar />
-        <QueryView query={summaryQuery}>
+        <QueryView query={summaryQuery} isInScrollBody>
           {({ totals, debts, latestTransactions }) => (
             <>
               <TotalOwedCard

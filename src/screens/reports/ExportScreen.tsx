@@ -37,7 +37,9 @@ export function ExportScreen({ navigation, route }: StackScreenProps<'Export'>) 
       <ScreenHeader title={t('csvExport.title')} onBack={navigation.goBack} />
       <ScrollBody>
         <DateRangeFields range={range} onChange={changeRange} />
-        <QueryView query={previewQuery}>{(preview) => <ExportPreview {...preview} />}</QueryView>
+        <QueryView query={previewQuery} isInScrollBody>
+          {(preview) => <ExportPreview {...preview} />}
+        </QueryView>
       </ScrollBody>
       {rowCount > 0 && (
         <BottomBar>
