@@ -9,6 +9,8 @@ export interface BackupState {
   uploadedCount: number | null;
   /** Rows that the server refused in the last backup. They stay pending. */
   rejectedCount: number;
+  /** Voice notes whose audio the server has refused. Automatic backups do not send it again. */
+  rejectedAudioIds: string[];
   /** Why the last backup failed, or null. */
   lastError: unknown;
   /** True from the request for a restore offer until it is declined or its restore ends. */
@@ -24,6 +26,7 @@ export function createBackupStore(ledger: LedgerState): BackupStore {
     ledger,
     uploadedCount: null,
     rejectedCount: 0,
+    rejectedAudioIds: [],
     lastError: null,
     isOfferRunning: false,
     restore: null,

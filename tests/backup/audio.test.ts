@@ -47,6 +47,15 @@ describe('upload', () => {
     expect(phone.backupStore.getState()).toMatchObject(expectedState);
   });
 
+  it('does not send a refused file again', async () => {
+    uploadMedia.mockRejectedValue(new ApiError('media_quota_exceeded', 'over 2 GB'));
+
+    await phone.backUp();
+    await phone.backUp();
+
+    expect(uploadMedia).toHaveBeenCalledTimes(1);
+  });
+
   it('continues after a missing file', async () => {
     await addSaleWithAudio(phone);
     await phone.voiceFiles.deleteFile(sale.fileName);

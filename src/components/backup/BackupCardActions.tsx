@@ -21,6 +21,7 @@ export function BackupCardActions() {
   const { status, isOfferRunning } = useBackupState();
   const showOffer = useServerRestore();
   const backup = useAction(async () => {
+    runtime.backupStore.setState({ rejectedAudioIds: [] });
     await runBackup(runtime);
     if (runtime.backupStore.getState().ledger.pendingCount === 0) showSuccess(t('backup.done'));
   });

@@ -26,7 +26,7 @@ export async function signIn(context: AccountContext, credentials: Credentials):
   await runExclusively(context, async () => {
     // In this order, a crash cannot leave a session whose offer was skipped.
     await context.database.write(markOfferOpen);
-    context.backupStore.setState({ lastError: null, rejectedCount: 0 });
+    context.backupStore.setState({ lastError: null, rejectedCount: 0, rejectedAudioIds: [] });
     await updateSession(context, () => ({ ...tokens, phone, googleLinked: phone === null }));
   });
 }

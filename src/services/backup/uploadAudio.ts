@@ -19,7 +19,9 @@ export async function uploadAudio(
   context: AccountContext,
   { id, localPath }: WaitingAudio,
 ): Promise<'uploaded' | 'missing' | 'rejected'> {
-  const { database, voiceFiles } = context;
+  const { backupStore, database, voiceFiles } = context;
+  const { rejectedAudioIds } = backupStore.getState();
+  if (rejectedAudioIds.includes(id)) return 'rejected';
   if (!(await voiceFiles.hasFile(localPath))) {
     await database.writeSilently((connection) => setLocalPath(connection, id, null));
     return 'missing';
@@ -35,7 +37,8 @@ export async function uploadAudio(
     await database.writeSilently((connection) => setRemoteKey(connection, id, remoteKey));
     return 'uploaded';
   } catch (error) {
-    if (hasErrorCode(error, ...REJECTION_CODES)) return 'rejected';
-    throw error;
+    if (!hasErrorCode(error, ...REJECTION_CODES)) throw error;
+    backupStore.setState({ rejectedAudioIds: [...rejectedAudioIds, id] });
+    return 'rejected';
   }
 }
