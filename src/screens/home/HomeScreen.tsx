@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { NewPhoneButton } from '../../components/backup/NewPhoneButton';
 import { ActionTiles } from '../../components/home/ActionTiles';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { HomePrompt } from '../../components/home/HomePrompt';
@@ -32,6 +33,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
                 summary={debts}
                 onPress={() => navigation.navigate('Customers', { filter: 'all' })}
               />
+              {latestTransactions.length === 0 && <NewPhoneButton />}
               {totals.rowCount === 0 && (
                 <View className="py-3">
                   <EmptyMessage
