@@ -1,3 +1,5 @@
+import './hiddenScreens.css';
+
 import { createHttpApi } from '../../src/api/httpApi';
 import { createGoogleStandIn, getDevelopmentServerUrl } from '../api/developmentServer';
 import { prefixStorageKeys } from '../prefixStorageKeys';
