@@ -1,8 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { RootStackParamList } from './routes';
 import { Tabs } from './Tabs';
+import { useFeedback } from '../hooks/useFeedback';
 import { useSetting } from '../providers/SettingsProvider';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { BackupFileScreen } from '../screens/account/BackupFileScreen';
@@ -29,9 +31,18 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export function RootStack() {
   const language = useSetting('language');
   const isMotionReduced = useReducedMotion();
+  const { hideToast } = useFeedback();
+  const routeCountRef = useRef(1);
+
+  // A save's toast would put its Undo button on top of the next screen's keys and buttons.
+  function hideToastOnPush(routeCount: number) {
+    if (routeCount > routeCountRef.current) hideToast();
+    routeCountRef.current = routeCount;
+  }
 
   return (
     <Stack.Navigator
+      screenListeners={{ state: ({ data }) => hideToastOnPush(data.state.routes.length) }}
       screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
     >
       {language === null ? (

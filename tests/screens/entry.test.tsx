@@ -135,6 +135,14 @@ describe('leaving', () => {
     expect(screen.getByLabelText('In ₦0')).toBeVisible();
   });
 
+  it('removes Undo when another screen opens', async () => {
+    await launchApp();
+    await saveAmount('Money In', '5000');
+    await pressControl('Record payment');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   it('leaves a blank form without asking', async () => {
     await openForm('Money In');
     await pressControl('Money Out', 'radio');

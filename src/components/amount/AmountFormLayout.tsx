@@ -1,11 +1,10 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AmountField } from './AmountField';
 import { AmountKeypad } from './AmountKeypad';
-import { useFeedback } from '../../hooks/useFeedback';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { SHADOWS, type Tone } from '../../theme/tokens';
 
@@ -26,10 +25,6 @@ export function AmountFormLayout(props: Props) {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const spacing = useIsShortScreen() ? 8 : 12;
-  const { hideToast } = useFeedback();
-
-  // The previous save's toast would put its Undo button on top of the keys.
-  useEffect(hideToast, [hideToast]);
 
   return (
     <KeyboardAvoidingView
