@@ -1,10 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useAction } from './useAction';
-import { useConfirm } from './useConfirm';
 import { LedgerError, type LedgerErrorCode } from '../domain/errors';
 import { useRuntime } from '../providers/runtime';
 
@@ -12,39 +9,16 @@ import { useRuntime } from '../providers/runtime';
 export type SaveValues<Values> = (values: Values, markSaved: () => void) => Promise<void>;
 
 /**
- * Submits a screen's form once, and asks before the merchant leaves it with unsaved input.
- * A refusal by the service shows as a toast, and also on its field when `errorFields` names one.
+ * Submits a screen's form once. A refusal by the service shows as a toast, and also on its field
+ * when `errorFields` names one.
  */
 export function useFormSubmit<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
   saveValues: SaveValues<Output>,
   errorFields: Partial<Record<LedgerErrorCode, FieldPath<Input>>> = {},
 ) {
-  const { t } = useTranslation();
   const { haptics } = useRuntime();
-  const navigation = useNavigation();
-  const requestConfirmation = useConfirm();
   const isSavedRef = useRef(false);
-
-  function confirmDiscard() {
-    return requestConfirmation({
-      title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      isDestructive: true,
-    });
-  }
-
-  usePreventRemove(form.formState.isDirty, ({ data: { action } }) => {
-    if (isSavedRef.current) {
-      navigation.dispatch(action);
-      return;
-    }
-    void confirmDiscard().then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(action);
-    });
-  });
 
   function markSaved() {
     isSavedRef.current = true;
@@ -66,5 +40,5 @@ export function useFormSubmit<Input extends FieldValues, Output>(
     if (isSavedRef.current) return;
     await form.handleSubmit(saveValidValues, () => haptics.playEffect('error'))();
   });
-  return { submit, isSubmitting, markSaved };
+  return { submit, isSubmitting, markSaved, isSaved: () => isSavedRef.current };
 }

@@ -11,6 +11,7 @@ import {
 import { useFormSubmit, type SaveValues } from '../../hooks/useFormSubmit';
 import { BottomBar } from '../ui/BottomBar';
 import { Button } from '../ui/Button';
+import { DiscardGuard } from '../ui/DiscardGuard';
 import { FormTextField } from '../ui/FormTextField';
 import { ScrollBody } from '../ui/ScrollBody';
 
@@ -24,11 +25,12 @@ interface Props {
 export function CustomerForm({ customerId, defaultValues, onSave }: Props) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues, resolver: zodResolver(customerFormSchema) });
-  const { submit, isSubmitting } = useFormSubmit(form, onSave);
+  const { submit, isSubmitting, isSaved } = useFormSubmit(form, onSave);
   const name = useWatch({ control: form.control, name: 'name' });
 
   return (
     <>
+      <DiscardGuard subscribe={form.subscribe} isSaved={isSaved} />
       <ScrollBody>
         <FormTextField
           control={form.control}

@@ -21,6 +21,7 @@ import { OccurredAtChips } from '../amount/OccurredAtChips';
 import { PaymentMethodChips } from '../amount/PaymentMethodChips';
 import { KIND_APPEARANCES } from '../transactions/kindAppearances';
 import { ChipRow } from '../ui/ChipRow';
+import { DiscardGuard } from '../ui/DiscardGuard';
 import { RecordButton } from '../voice/RecordButton';
 
 interface Props {
@@ -31,7 +32,7 @@ interface Props {
 
 export function EntryForm({ mode, defaultValues, onSave }: Props) {
   const form = useForm({ defaultValues, resolver: zodResolver(entryFormSchema) });
-  const { submit, isSubmitting, markSaved } = useFormSubmit(form, onSave, {
+  const { submit, isSubmitting, markSaved, isSaved } = useFormSubmit(form, onSave, {
     customer_ambiguous: 'customer',
   });
   const [type, source, voiceNote] = useWatch({
@@ -54,6 +55,7 @@ export function EntryForm({ mode, defaultValues, onSave }: Props) {
 
   return (
     <FormProvider {...form}>
+      <DiscardGuard subscribe={form.subscribe} isSaved={isSaved} />
       <AmountFormLayout
         header={<EntryHeader mode={mode} />}
         aboveAmount={mode === 'new' && <EntryNoteBar markSaved={markSaved} />}

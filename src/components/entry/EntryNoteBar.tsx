@@ -18,10 +18,7 @@ export function EntryNoteBar({ markSaved }: { markSaved: () => void }) {
   const isShortScreen = useIsShortScreen();
   const listenForSave = useNoteSaved();
   const applyChanges = useEntryChanges();
-  const {
-    control,
-    formState: { dirtyFields },
-  } = useFormContext<EntryFormValues>();
+  const { control, getValues, getFieldState } = useFormContext<EntryFormValues>();
   const {
     field: { value: text, onChange: setText },
   } = useController({ control, name: 'noteText' });
@@ -45,7 +42,8 @@ export function EntryNoteBar({ markSaved }: { markSaved: () => void }) {
 
   // The payment opens above this form, so that going back finds the note as it was typed.
   function openPayment(params: PaymentParams) {
-    const hasOtherInput = Object.keys(dirtyFields).some((name) => name !== 'noteText');
+    const names = Object.keys(getValues()) as (keyof EntryFormValues)[];
+    const hasOtherInput = names.some((name) => name !== 'noteText' && getFieldState(name).isDirty);
     listenForSave(hasOtherInput ? () => setText('') : removeForm);
     navigation.navigate('NewSettlement', params);
   }

@@ -2,6 +2,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { OpeningBalanceInput, OpeningBalanceValues } from '../../domain/openingBalanceForm';
+import { DiscardGuard } from '../ui/DiscardGuard';
 import { FormTextField } from '../ui/FormTextField';
 
 interface Props {
@@ -15,6 +16,7 @@ export function OpeningBalanceFields({ form, onSubmit }: Props) {
   const commonProps = { control: form.control, submitBehavior: 'submit' } as const;
   return (
     <>
+      <DiscardGuard subscribe={form.subscribe} />
       <FormTextField
         {...commonProps}
         name="name"

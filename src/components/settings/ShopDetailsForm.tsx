@@ -13,6 +13,7 @@ import { useRuntime } from '../../providers/runtime';
 import { saveBusinessProfile } from '../../services/ledger/saveBusinessProfile';
 import { BottomBar } from '../ui/BottomBar';
 import { Button } from '../ui/Button';
+import { DiscardGuard } from '../ui/DiscardGuard';
 import { FormTextField } from '../ui/FormTextField';
 import { Notice } from '../ui/Notice';
 import { ScrollBody } from '../ui/ScrollBody';
@@ -30,7 +31,7 @@ export function ShopDetailsForm({ profile, onSaved }: Props) {
     defaultValues: createBusinessProfileValues(profile),
     resolver: zodResolver(businessProfileFormSchema),
   });
-  const { submit, isSubmitting } = useFormSubmit(form, async (values, markSaved) => {
+  const { submit, isSubmitting, isSaved } = useFormSubmit(form, async (values, markSaved) => {
     await saveBusinessProfile(runtime, values);
     markSaved();
     onSaved();
@@ -39,6 +40,7 @@ export function ShopDetailsForm({ profile, onSaved }: Props) {
 
   return (
     <>
+      <DiscardGuard subscribe={form.subscribe} isSaved={isSaved} />
       <ScrollBody>
         <Notice icon="storefront" tone="brand" message={t('shop.hint')} />
         <FormTextField

@@ -17,6 +17,7 @@ import { PaymentMethodChips } from '../amount/PaymentMethodChips';
 import { KIND_APPEARANCES } from '../transactions/kindAppearances';
 import { Button } from '../ui/Button';
 import { ChipRow } from '../ui/ChipRow';
+import { DiscardGuard } from '../ui/DiscardGuard';
 import { ScreenHeader } from '../ui/ScreenHeader';
 
 export interface SettlementFormProps {
@@ -47,7 +48,7 @@ export function SettlementForm(props: SettlementFormProps) {
       occurredAt: previous?.occurredAt ?? null,
     },
   });
-  const { submit, isSubmitting } = useFormSubmit(
+  const { submit, isSubmitting, isSaved } = useFormSubmit(
     form,
     ({ amount, ...values }, markSaved) =>
       onSave({ ...values, kind, customerId: customer.id, amountKobo: amount }, markSaved),
@@ -56,6 +57,7 @@ export function SettlementForm(props: SettlementFormProps) {
 
   return (
     <FormProvider {...form}>
+      <DiscardGuard subscribe={form.subscribe} isSaved={isSaved} />
       <AmountFormLayout
         header={
           <ScreenHeader
