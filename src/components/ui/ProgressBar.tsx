@@ -21,7 +21,7 @@ export function ProgressBar({ label, fraction, tone = 'brand' }: Props) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      className="h-1.5 self-stretch rounded-full bg-muted"
+      className="h-1.5 self-stretch rounded-full bg-border"
     >
       <View
         className="h-full rounded-full"

@@ -16,7 +16,13 @@ export function TextButton({ label, onPress, color = 'brand' }: Props) {
       onPress={() => onPress()}
       className="min-h-12 min-w-12 items-center justify-center active:opacity-60"
     >
-      <AppText variant="small" weight="semibold" color={color} maxFontSizeMultiplier={1.4}>
+      <AppText
+        variant="small"
+        weight="semibold"
+        color={color}
+        maxFontSizeMultiplier={1.4}
+        className="text-center"
+      >
         {label}
       </AppText>
     </Pressable>
