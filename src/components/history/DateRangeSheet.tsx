@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DateRangeFields } from './DateRangeFields';
 import type { DateRange } from '../../domain/dates';
 import { Button } from '../ui/Button';
-import { DateRangeFields } from '../ui/DateRangeFields';
 import { Sheet } from '../ui/Sheet';
 
 interface Props {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ExportPreview } from '../../components/export/ExportPreview';
 import { ExportProgress } from '../../components/export/ExportProgress';
+import { DateRangeFields } from '../../components/history/DateRangeFields';
 import { BottomBar } from '../../components/ui/BottomBar';
 import { Button } from '../../components/ui/Button';
-import { DateRangeFields } from '../../components/ui/DateRangeFields';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';

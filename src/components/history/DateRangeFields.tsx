@@ -1,10 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip } from './Chip';
-import { DateChip } from './DateChip';
-import { DetailRow } from './DetailRow';
-import { ListCard } from './ListCard';
 import {
   getDayRange,
   getLastDay,
@@ -15,6 +11,10 @@ import {
 import { useFirstOccurrence } from '../../hooks/useFirstOccurrence';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../providers/TodayProvider';
+import { Chip } from '../ui/Chip';
+import { DateChip } from '../ui/DateChip';
+import { DetailRow } from '../ui/DetailRow';
+import { ListCard } from '../ui/ListCard';
 
 interface Props {
   /** Null means all dates. */
