@@ -9,7 +9,7 @@ import { useToday } from '../providers/TodayProvider';
 
 const HIDDEN_AMOUNT = '₦••••';
 /** An amount that is loading or unreadable must not look like zero. */
-const UNKNOWN_AMOUNT = '₦–';
+const UNKNOWN_AMOUNT = '₦…';
 
 /** Formatters bound to the current language, day and "hide amounts" setting. */
 export function useFormatters() {

@@ -19,6 +19,7 @@ export function ActionRow({ action, icon, tone, ...texts }: Props) {
   return (
     <ListRow
       {...texts}
+      titleColor={tone === 'negative' ? tone : 'primary'}
       leading={<IconTile icon={icon} tone={tone} />}
       trailing={<ActivityIndicator aria-label={t('common.loading')} color={colors.brand} />}
     />
