@@ -6,6 +6,10 @@ export interface DebtSummary {
   totalOwedKobo: number;
 }
 
+export function sumBalances(debtors: DebtState[]): number {
+  return debtors.reduce((totalKobo, debtor) => totalKobo + debtor.balance, 0);
+}
+
 /** `debtors` are the customers with a positive balance; what the merchant owes is not netted. */
 export function summarizeDebts(
   debtors: DebtState[],
@@ -15,6 +19,6 @@ export function summarizeDebts(
   return {
     debtorCount: debtors.length,
     overdueCount: debtors.filter((debtor) => isOverdue(debtor, debtAlertDays, now)).length,
-    totalOwedKobo: debtors.reduce((totalKobo, debtor) => totalKobo + debtor.balance, 0),
+    totalOwedKobo: sumBalances(debtors),
   };
 }

@@ -2,6 +2,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import type { TFunction } from 'i18next';
 
 import { formatLongDay } from './dateFormat';
+import { sumBalances } from '../domain/debtSummary';
 import type { Totals } from '../domain/listing';
 import { formatNaira } from '../domain/money';
 import type { Debtor } from '../domain/notifications/debtAlerts';
@@ -43,12 +44,11 @@ function formatDebtAlert(t: TFunction, debtors: Debtor[] | null): NotificationTe
     };
   }
 
-  const totalKobo = debtors.reduce((sum, debtor) => sum + debtor.balance, 0);
   const names = debtors
     .slice(0, MAX_NAME_COUNT)
     .map((debtor) => debtor.name)
     .join(', ');
-  const values = { names, amount: formatNaira(totalKobo) };
+  const values = { names, amount: formatNaira(sumBalances(debtors)) };
   const otherCount = debtors.length - MAX_NAME_COUNT;
   return {
     title: t('notifications.debtAlerts.title', { count: debtors.length }),

@@ -15,7 +15,7 @@ interface Props {
 /** Says whom the sale will be saved for: a new customer, or one who already owes. */
 export function CustomerStatusBadge({ choice, namesakes }: Props) {
   const { t } = useTranslation();
-  const { formatAmount } = useFormatters();
+  const { formatAmount, formatBalance } = useFormatters();
   const matches = namesakes.filter(
     ({ id }) => choice.kind === 'typed' || (choice.kind === 'existing' && choice.id === id),
   );
@@ -23,12 +23,11 @@ export function CustomerStatusBadge({ choice, namesakes }: Props) {
 
   function renderBadge(customer: Customer | undefined) {
     if (!customer) return <Badge tone="brand" label={t('entry.newCustomer')} />;
-    if (customer.balance === 0) return <Badge tone="positive" label={t('customers.settled')} />;
-    const amount = formatAmount(Math.abs(customer.balance));
-    return customer.balance > 0 ? (
-      <Badge tone="warning" label={t('entry.alreadyOwes', { amount })} />
+    const { balance } = customer;
+    return balance > 0 ? (
+      <Badge tone="warning" label={t('entry.alreadyOwes', { amount: formatAmount(balance) })} />
     ) : (
-      <Badge tone="brand" label={t('customers.youOweAmount', { amount })} />
+      <Badge tone={balance === 0 ? 'positive' : 'brand'} label={formatBalance(balance)} />
     );
   }
   return <View className="max-w-[50%] py-1">{renderBadge(matches[0])}</View>;
