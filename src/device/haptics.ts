@@ -1,12 +1,19 @@
 import {
+  AndroidHaptics,
   impactAsync,
   ImpactFeedbackStyle,
   notificationAsync,
   NotificationFeedbackType,
+  performAndroidHapticsAsync,
 } from 'expo-haptics';
+import { Platform } from 'react-native';
 
 const EFFECTS = {
-  light: () => impactAsync(ImpactFeedbackStyle.Light),
+  // On Android `impactAsync` is a 50 ms vibration, not the phone's own feedback for a key.
+  light: () =>
+    Platform.OS === 'android'
+      ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+      : impactAsync(ImpactFeedbackStyle.Light),
   success: () => notificationAsync(NotificationFeedbackType.Success),
   error: () => notificationAsync(NotificationFeedbackType.Error),
 };
