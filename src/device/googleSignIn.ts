@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
 import { showSystemUi } from './systemUi';
+import { waitWithTimeout } from './waitWithTimeout';
 import type { Schemas } from '../api/api';
 import { ApiError } from '../api/errors';
 
@@ -55,10 +56,10 @@ async function runCodeFlow(clientId: string) {
   }
 
   const extraParams = { code_verifier: request.codeVerifier };
-  const tokens = await Promise.race([
+  const tokens = await waitWithTimeout(
     exchangeCodeAsync({ clientId, redirectUri, code, extraParams }, ENDPOINTS),
-    new Promise<null>((resolve) => setTimeout(() => resolve(null), EXCHANGE_TIMEOUT_MS)),
-  ]);
+    EXCHANGE_TIMEOUT_MS,
+  );
   if (!tokens?.idToken) throw new Error(`no id_token within ${EXCHANGE_TIMEOUT_MS} ms`);
   return { idToken: tokens.idToken, nonce };
 }

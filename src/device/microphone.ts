@@ -10,8 +10,9 @@ import {
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { deleteIfExists } from './deleteIfExists';
 import { showSystemUi } from './systemUi';
-import { deleteIfExists } from './voiceFiles';
+import { waitWithTimeout } from './waitWithTimeout';
 import { MAX_VOICE_DURATION_MS } from '../domain/voiceNotes';
 
 export interface RecordingSession {
@@ -80,10 +81,7 @@ function createSession(recorder: AudioRecorder): RecordingSession {
     async stop() {
       try {
         await recorder.stop();
-        const status = await Promise.race([
-          finalStatus,
-          new Promise<null>((resolve) => setTimeout(() => resolve(null), FINAL_STATUS_TIMEOUT_MS)),
-        ]);
+        const status = await waitWithTimeout(finalStatus, FINAL_STATUS_TIMEOUT_MS);
         if (status?.hasError || !recorder.uri) return null;
         return await new File(recorder.uri).bytes();
       } finally {

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { deleteIfExists } from './deleteIfExists';
 import { translateStorageError } from './storageErrors';
 import { showSystemUi } from './systemUi';
 
@@ -44,14 +45,11 @@ export const sharing: Sharing = {
     try {
       await writeChunks(file, chunks);
     } catch (error) {
-      if (file.exists) file.delete();
+      deleteIfExists(file);
       throw translateStorageError(error);
     }
     await showSystemUi(() => shareAsync(file.uri, { mimeType }));
   },
 
-  deleteSharedFiles() {
-    const directory = getSharedDirectory();
-    if (directory.exists) directory.delete();
-  },
+  deleteSharedFiles: () => deleteIfExists(getSharedDirectory()),
 };

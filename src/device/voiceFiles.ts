@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { deleteIfExists } from './deleteIfExists';
 import { translateStorageError } from './storageErrors';
 
 /** The audio of voice notes, by file name. */
@@ -18,10 +19,6 @@ const RECORDER_DIRECTORY_NAMES = ['Audio', 'ExpoAudio'];
 const getVoiceDirectory = () => new Directory(Paths.document, 'voice');
 
 export const getVoiceFile = (fileName: string) => new File(getVoiceDirectory(), fileName);
-
-export function deleteIfExists(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
-}
 
 export const voiceFiles: VoiceFiles = {
   hasFile: (fileName) => Promise.resolve(getVoiceFile(fileName).exists),
