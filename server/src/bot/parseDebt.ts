@@ -3,8 +3,10 @@ import { countPhraseWords, findPhraseIndex } from './matchPhrases.js';
 import {
   DEBT_PHRASES,
   LEADING_DEBT_PHRASES,
+  LEADING_UNIT_PRICE_PHRASES,
   NOTE_PHRASES,
   PAYMENT_PHRASES,
+  UNIT_PRICE_PHRASES,
   UNPAID_PHRASES,
 } from './phrases.js';
 import type { BotDebt } from './schemas.js';
@@ -51,6 +53,18 @@ function isPayment(tokens: Token[]): boolean {
   );
 }
 
+/** Returns the 3 of `3 bread 800 each`, or null unless the token at `amountIndex` is a unit price. */
+function findUnitCount(tokens: Token[], amountIndex: number): number | null {
+  const isUnitPrice =
+    countPhraseWords(tokens, amountIndex - 1, LEADING_UNIT_PRICE_PHRASES) > 0 ||
+    countPhraseWords(tokens, amountIndex + 1, UNIT_PRICE_PHRASES) > 0;
+  const [firstNumber, secondNumber] = tokens
+    .slice(0, amountIndex)
+    .filter(({ kind }) => kind === 'quantity' || kind === 'amount');
+  if (!isUnitPrice || firstNumber?.kind !== 'quantity' || secondNumber) return null;
+  return /^[1-9]\d*$/.test(firstNumber.keyword) ? Number(firstNumber.keyword) : null;
+}
+
 function findRefusal(
   { customerName, amount, note }: DebtDetails,
   tokens: Token[],
@@ -64,7 +78,7 @@ function findRefusal(
 
 /**
  * The name comes first. The amount is the last number of ₦50 or more that is not a phone number.
- * The remaining words are the note. Null without a name or an amount.
+ * The remaining words, and a unit price, are the note. Null without a name or an amount.
  */
 export function parseDebt(text: string): DebtResult | null {
   const tokens = tokenizeMessage(text);
@@ -72,18 +86,20 @@ export function parseDebt(text: string): DebtResult | null {
   const phoneToken = tokens.find((token) => token.kind === 'phone');
   const { customerName, remainingTokens } = splitName(tokens);
   if (!amountToken || !/\p{L}/u.test(customerName)) return null;
+  const amountIndex = tokens.indexOf(amountToken);
   // After the amount, "paid" is free text: `Ada 3000 balance after she paid half`.
-  if (isPayment(tokens.slice(0, tokens.indexOf(amountToken)))) {
+  if (isPayment(tokens.slice(0, amountIndex))) {
     return { kind: 'refusal', reason: 'payment' };
   }
 
-  const noteTokens = remainingTokens.filter(
-    (token) => token !== amountToken && token !== phoneToken,
-  );
+  const unitCount = findUnitCount(tokens, amountIndex);
+  const extractedTokens: (Token | undefined)[] =
+    unitCount === null ? [phoneToken, amountToken] : [phoneToken];
+  const noteTokens = remainingTokens.filter((token) => !extractedTokens.includes(token));
   const debt = {
     customerName,
     phone: phoneToken?.phone ?? null,
-    amount: amountToken.amountKobo,
+    amount: amountToken.amountKobo * (unitCount ?? 1),
     note: joinTokens(noteTokens),
   };
   const reason = findRefusal(debt, tokens);

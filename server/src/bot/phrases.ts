@@ -15,13 +15,24 @@ export const DEBT_PHRASES: Phrases = {
   yo: ['je mi', 'je mi ni', 'je mi lowo', 'je gbese', 'gbese'],
 };
 
-/** "Bought", "took" or "has not", which ends the name and starts the note. */
+/** "Bought", "took", "has not" or "will pay", which ends the name and starts the note. */
 export const NOTE_PHRASES: Phrases = {
-  pcm: ['buy', 'take', 'collect', 'carry', 'never'],
-  en: ['bought', 'took', 'collected', 'has not'],
-  ha: ['ya sayi', 'ta sayi', 'ya karbi', 'ta karbi', 'ya dauki', 'ta dauki', 'bai', 'ba ta'],
+  pcm: ['buy', 'take', 'collect', 'carry', 'never', 'neva', 'no pay', 'go pay'],
+  en: ['bought', 'took', 'collected', 'has not', 'hasnt', 'did not', 'didnt', 'will pay', 'to pay'],
+  ha: [
+    'ya sayi',
+    'ta sayi',
+    'ya karbi',
+    'ta karbi',
+    'ya dauki',
+    'ta dauki',
+    'bai',
+    'ba ta',
+    'zai biya',
+    'za ta biya',
+  ],
   ig: ['zuru', 'weere', 'akwubeghi'],
-  yo: ['ra', 'gba', 'ko ti', 'ko tii'],
+  yo: ['ra', 'gba', 'ko ti', 'ko tii', 'maa san'],
 };
 
 export const PAYMENT_PHRASES: Phrases = {
@@ -34,8 +45,19 @@ export const PAYMENT_PHRASES: Phrases = {
 
 /** A negation or a future tense, after which a payment phrase describes a debt. */
 export const UNPAID_PHRASES: Phrases = {
-  pcm: ['never', 'no', 'go'],
-  en: ['not', "hasn't", 'will', 'to'],
+  pcm: ['never', 'neva', 'no', 'go'],
+  en: ['not', 'hasnt', 'didnt', 'will', 'to'],
   ha: ['ba', 'za'],
   yo: ['ko', 'ma', 'maa'],
+};
+
+/** "Times" or "each" before a unit price. */
+export const LEADING_UNIT_PRICE_PHRASES: Phrases = { en: ['x', '×', '@'], ha: ['kowanne'] };
+
+/** "Each" after a unit price. */
+export const UNIT_PRICE_PHRASES: Phrases = {
+  en: ['each'],
+  ha: ['kowanne'],
+  ig: ['nke o bula'],
+  yo: ['ikookan'],
 };

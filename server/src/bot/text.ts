@@ -19,12 +19,14 @@ export function normalizeMessage(text: string): string {
   return text.split('\n').map(normalizeLine).map(trimPunctuation).filter(Boolean).join(', ');
 }
 
-/** Lower case, without tone marks, under-dots or hooks. */
+/** Lower case, without tone marks, under-dots, hooks or apostrophes. */
 export function foldText(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
-    .replace(/\p{M}/gu, '')
+    .replace(/[\p{M}'’]/gu, '')
     .replaceAll('ɓ', 'b')
-    .replaceAll('ɗ', 'd');
+    .replaceAll('ɗ', 'd')
+    .replaceAll('ƙ', 'k')
+    .replaceAll('ƴ', 'y');
 }
