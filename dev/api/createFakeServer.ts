@@ -5,10 +5,10 @@ import type { Api } from '../../src/api/api';
 import { ApiError } from '../../src/api/errors';
 
 /** Turns a synchronous handler into a request: what it throws becomes a rejection. */
-function createEndpoint<Parameters extends unknown[], Result>(
-  handleRequest: (...parameters: Parameters) => Result,
+function createEndpoint<Arguments extends unknown[], Result>(
+  handleRequest: (...parameters: Arguments) => Result,
 ) {
-  return (...parameters: Parameters) => Promise.resolve().then(() => handleRequest(...parameters));
+  return (...parameters: Arguments) => Promise.resolve().then(() => handleRequest(...parameters));
 }
 
 /**

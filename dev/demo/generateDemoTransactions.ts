@@ -11,7 +11,7 @@ const DAY_COUNT = 92;
 const HOUR_MS = 3_600_000;
 const OPENING_HOUR = 7;
 const CLOSING_HOUR = 19;
-const CREDIT_CHANCE = 0.09;
+const CREDIT_PROBABILITY = 0.09;
 
 type DemoRow = Partial<TransactionFields> & Pick<TransactionFields, 'type' | 'amount'>;
 type Random = ReturnType<typeof createRandom>;
@@ -34,7 +34,7 @@ export function generateDemoTransactions(
   now: number,
 ): Omit<TransactionFields, 'id'>[] {
   const random = createRandom(SEED);
-  const accounts = customers.map((customer) => ({ ...customer, balanceKobo: 0 }));
+  const debtors = customers.map((customer) => ({ ...customer, balanceKobo: 0 }));
 
   const openingBalances = customers.flatMap(createOpeningBalances).map((row) => ({
     ...ROW_DEFAULTS,
@@ -44,8 +44,8 @@ export function generateDemoTransactions(
   const tradingRows = Array.from({ length: DAY_COUNT }, (_item, dayIndex) => {
     const rows = [
       ...createExpenses(dayIndex),
-      ...accounts.flatMap((account) => createPayments(account, random)),
-      ...Array.from({ length: random.pickInteger(10, 20) }, () => createSale(accounts, random)),
+      ...debtors.flatMap((debtor) => createPayments(debtor, random)),
+      ...Array.from({ length: random.pickInteger(10, 20) }, () => createSale(debtors, random)),
     ];
     const dayStart = getDayStart(subDays(now, DAY_COUNT - 1 - dayIndex).getTime());
     const closesAt = Math.min(now, dayStart + CLOSING_HOUR * HOUR_MS);
@@ -62,7 +62,7 @@ export function generateDemoTransactions(
 }
 
 /** `balanceKobo` leaves out an opening balance, which therefore stays unpaid. */
-type Account = StoredCustomer & { balanceKobo: number };
+type Debtor = StoredCustomer & { balanceKobo: number };
 
 function createOpeningBalances({ id, openingBalance }: StoredCustomer): DemoRow[] {
   if (openingBalance === undefined) return [];
@@ -82,28 +82,28 @@ function createExpenses(dayIndex: number): DemoRow[] {
   );
 }
 
-function createPayments(account: Account, random: Random): DemoRow[] {
-  if (account.balanceKobo === 0 || random.getFraction() > account.paymentChance) return [];
+function createPayments(debtor: Debtor, random: Random): DemoRow[] {
+  if (debtor.balanceKobo === 0 || random.getFraction() > debtor.paymentProbability) return [];
   const roundingKobo = 500 * KOBO_PER_NAIRA;
-  const partKobo = Math.floor(account.balanceKobo / 2 / roundingKobo) * roundingKobo;
-  const amount = partKobo > 0 && random.getFraction() < 0.6 ? partKobo : account.balanceKobo;
-  account.balanceKobo -= amount;
+  const partKobo = Math.floor(debtor.balanceKobo / 2 / roundingKobo) * roundingKobo;
+  const amount = partKobo > 0 && random.getFraction() < 0.6 ? partKobo : debtor.balanceKobo;
+  debtor.balanceKobo -= amount;
   const paymentMethod = random.pickItem(['cash', 'transfer'] as const);
-  return [{ type: 'payment', amount, paymentMethod, customerId: account.id }];
+  return [{ type: 'payment', amount, paymentMethod, customerId: debtor.id }];
 }
 
-function createSale(accounts: Account[], random: Random): DemoRow {
+function createSale(debtors: Debtor[], random: Random): DemoRow {
   // Picking from a random prefix favours the popular goods.
   const goods = random.pickItem(GOODS.slice(0, random.pickInteger(3, GOODS.length + 6)));
   const quantity = random.pickInteger(1, goods.maxQuantity);
   const amount = goods.price * quantity * KOBO_PER_NAIRA;
   const sale = { description: goods.description, quantity, amount };
 
-  if (random.getFraction() > CREDIT_CHANCE) {
+  if (random.getFraction() > CREDIT_PROBABILITY) {
     const paymentMethod = random.pickItem(['cash', 'cash', 'cash', 'transfer', 'pos'] as const);
     return { ...sale, type: 'sale', paymentMethod };
   }
-  const account = random.pickItem(accounts);
-  account.balanceKobo += amount;
-  return { ...sale, type: 'credit_sale', customerId: account.id };
+  const debtor = random.pickItem(debtors);
+  debtor.balanceKobo += amount;
+  return { ...sale, type: 'credit_sale', customerId: debtor.id };
 }

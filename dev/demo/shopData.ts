@@ -46,8 +46,8 @@ export const EXPENSES: RecurringExpense[] = [
 export interface DemoCustomer {
   name: string;
   phone: string | null;
-  /** The probability that the customer pays something on a given day. */
-  paymentChance: number;
+  /** Per day. */
+  paymentProbability: number;
   language?: Language;
   /** A debt from the paper book. */
   openingBalance?: number;
@@ -59,21 +59,21 @@ export const CUSTOMERS: DemoCustomer[] = [
   {
     name: 'Ada Okafor',
     phone: '+2348012345678',
-    paymentChance: 0.25,
+    paymentProbability: 0.25,
     openingBalance: 7500,
     dueInDays: 6,
   },
   {
     name: 'Alhaji Musa',
     phone: '+2348030002233',
-    paymentChance: 0.06,
+    paymentProbability: 0.06,
     language: 'ha',
     openingBalance: 15000,
   },
-  { name: 'Mama Nkechi', phone: '+2347060003344', paymentChance: 0.1, language: 'ig' },
-  { name: 'Bola', phone: null, paymentChance: 0.3 },
-  { name: 'Emeka', phone: '+2349050004455', paymentChance: 0.35 },
-  { name: 'Ìyá Basira', phone: '+2348100005566', paymentChance: 0.6, language: 'yo' },
-  { name: 'Ọláyínká', phone: null, paymentChance: 0.2 },
-  { name: 'Ɗanjuma', phone: '+2348090006677', paymentChance: 0.08 },
+  { name: 'Mama Nkechi', phone: '+2347060003344', paymentProbability: 0.1, language: 'ig' },
+  { name: 'Bola', phone: null, paymentProbability: 0.3 },
+  { name: 'Emeka', phone: '+2349050004455', paymentProbability: 0.35 },
+  { name: 'Ìyá Basira', phone: '+2348100005566', paymentProbability: 0.6, language: 'yo' },
+  { name: 'Ọláyínká', phone: null, paymentProbability: 0.2 },
+  { name: 'Ɗanjuma', phone: '+2348090006677', paymentProbability: 0.08 },
 ];

@@ -16,7 +16,7 @@ export async function downloadBotDebts(context: BotContext): Promise<void> {
       cause: error,
     });
   }
-  // The merchant can unlink, or remove her records, during the request.
+  // `unlinkBot` or `clearLocalData` may have run during the request.
   if (!(await isBotLinked(context))) return;
   await context.database.write((connection) => replaceBotDebts(connection, debts));
 }

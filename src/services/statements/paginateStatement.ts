@@ -6,7 +6,7 @@ import type { Statement, StatementRow } from '../../domain/statement';
 import { foldText } from '../../domain/text';
 import { getTransactionKind } from '../../domain/transactionKinds';
 
-// Heights are in points, and leave slack for the longest shop details and for wide letters.
+// Heights are in points, and leave a margin for the longest shop details and for wide letters.
 const FIRST_PAGE_ROWS_HEIGHT = 400;
 const LATER_PAGE_ROWS_HEIGHT = 600;
 const DETAILS_CHARACTERS_PER_LINE = 26;
