@@ -5,6 +5,7 @@ import { expect, test } from './support/fixtures';
 import { createFakeServer } from '../dev/api/createFakeServer';
 import { createGoogleStandIn } from '../dev/api/developmentServer';
 import { SERVER_URL } from '../playwright.config';
+import { compressPage } from '../src/api/compressPage';
 import { createHttpApi } from '../src/api/httpApi';
 import { buildWireTransaction } from '../tests/helpers/wireRecords';
 
@@ -28,6 +29,7 @@ for (const [name, { api, getSmsCode, createGoogleCredentials }] of Object.entrie
     let credentials;
     let session;
     let token;
+    const uploadPage = (page) => api.uploadRecords(token, compressPage(page));
     test.beforeEach(async () => {
       credentials = await createGoogleCredentials();
       session = await api.signIn(credentials);
@@ -99,7 +101,7 @@ for (const [name, { api, getSmsCode, createGoogleCredentials }] of Object.entrie
     });
 
     test('deletes an account with its backup', async () => {
-      await api.uploadRecords(token, { transactions: [buildWireTransaction()] });
+      await uploadPage({ transactions: [buildWireTransaction()] });
 
       await api.deleteAccount(token);
 
@@ -114,9 +116,9 @@ for (const [name, { api, getSmsCode, createGoogleCredentials }] of Object.entrie
     ]) {
       test(`holds ${expectedAmount} after an edit stamped ${updatedAt}`, async () => {
         const sale = buildWireTransaction();
-        await api.uploadRecords(token, { transactions: [sale] });
+        await uploadPage({ transactions: [sale] });
 
-        await api.uploadRecords(token, { transactions: [{ ...sale, updatedAt, amount: 900_00 }] });
+        await uploadPage({ transactions: [{ ...sale, updatedAt, amount: 900_00 }] });
 
         expect((await downloadAll()).transactions).toMatchObject([{ amount: expectedAmount }]);
       });
@@ -127,7 +129,7 @@ for (const [name, { api, getSmsCode, createGoogleCredentials }] of Object.entrie
       const { createdAt, updatedAt } = sale;
       const customers = [{ id: randomUUID(), name: 'Ọláyínká', createdAt, updatedAt }];
       const businessProfile = { name: 'Ngozi', updatedAt };
-      await api.uploadRecords(token, { customers, transactions: [sale], businessProfile });
+      await uploadPage({ customers, transactions: [sale], businessProfile });
 
       const first = await api.downloadRecords(token, { limit: 1 });
       const last = await api.downloadRecords(token, { limit: 1, cursor: first.nextCursor });
@@ -146,7 +148,7 @@ for (const [name, { api, getSmsCode, createGoogleCredentials }] of Object.entrie
       const businessProfile = { updatedAt: 'yesterday' };
       const page = { transactions: [buildWireTransaction(), invalid], businessProfile };
 
-      await expect(api.uploadRecords(token, page)).rejects.toMatchObject({
+      await expect(uploadPage(page)).rejects.toMatchObject({
         code: 'invalid_records',
         rejectedIds: [invalid.id, 'businessProfile'],
       });
@@ -155,9 +157,9 @@ for (const [name, { api, getSmsCode, createGoogleCredentials }] of Object.entrie
 
     test('counts a deleted record in recordCount alone, and dates an empty page', async () => {
       const deleted = buildWireTransaction({ deletedAt: '2027-01-08T10:00:00.000Z' });
-      await api.uploadRecords(token, { transactions: [buildWireTransaction(), deleted] });
+      await uploadPage({ transactions: [buildWireTransaction(), deleted] });
 
-      const { serverTime } = await api.uploadRecords(token, {});
+      const { serverTime } = await uploadPage({});
 
       expect(await api.getBackupSummary(token)).toEqual({
         transactionCount: 1,
@@ -168,7 +170,7 @@ for (const [name, { api, getSmsCode, createGoogleCredentials }] of Object.entrie
     });
 
     test('keeps each account’s records apart', async () => {
-      await api.uploadRecords(token, { transactions: [buildWireTransaction()] });
+      await uploadPage({ transactions: [buildWireTransaction()] });
 
       expect((await downloadAll(await createOtherToken())).transactions).toEqual([]);
     });
@@ -176,7 +178,7 @@ for (const [name, { api, getSmsCode, createGoogleCredentials }] of Object.entrie
     test('returns a voice file to its owner alone', async () => {
       const { id, createdAt, updatedAt } = buildWireTransaction();
       const bytes = Uint8Array.of(0, 255, 128, 10);
-      await api.uploadRecords(token, { voiceNotes: [{ id, createdAt, updatedAt, durationMs: 9 }] });
+      await uploadPage({ voiceNotes: [{ id, createdAt, updatedAt, durationMs: 9 }] });
 
       const { remoteKey } = await api.uploadMedia(token, id, bytes);
 

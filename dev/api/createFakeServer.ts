@@ -1,3 +1,4 @@
+import { decompressPage } from './decompressPage';
 import { createFakeAccounts } from './fakeAccounts';
 import { createFakeBot } from './fakeBot';
 import { readRecordPage, storeRecordPage, summarizeRecords } from './fakeRecords';
@@ -30,8 +31,8 @@ export function createFakeServer(generateId: () => string, getCurrentTime = () =
     linkIdentity: createEndpoint(accounts.linkIdentity),
     deleteAccount: createEndpoint(accounts.deleteAccount),
 
-    uploadRecords: createEndpoint((token, page) =>
-      storeRecordPage(requireUser(token).backup, page, getCurrentTime()),
+    uploadRecords: createEndpoint((token, body) =>
+      storeRecordPage(requireUser(token).backup, decompressPage(body), getCurrentTime()),
     ),
     downloadRecords: createEndpoint((token, query) =>
       readRecordPage(requireUser(token).backup, query),

@@ -20,10 +20,8 @@ export interface Api {
   linkIdentity: (accessToken: string, credentials: Credentials) => Promise<Schemas['Account']>;
   deleteAccount: (accessToken: string) => Promise<void>;
 
-  uploadRecords: (
-    accessToken: string,
-    page: Schemas['BackupPage'],
-  ) => Promise<Schemas['BackupResult']>;
+  /** `body` comes from `compressPage`. */
+  uploadRecords: (accessToken: string, body: Uint8Array) => Promise<Schemas['BackupResult']>;
   downloadRecords: (
     accessToken: string,
     query: { cursor?: string; limit: number },

@@ -1,4 +1,3 @@
-import { gzipSync, strToU8 } from 'fflate';
 import createClient from 'openapi-fetch';
 
 import type { Api } from './api';
@@ -56,13 +55,14 @@ export function createHttpApi(
         : callEndpoint(token, (options) => POST('/account/google', { ...options, body })),
     deleteAccount: (token) => callEndpoint(token, (options) => DELETE('/account', { ...options })),
 
-    uploadRecords: (token, page) =>
+    uploadRecords: (token, body) =>
       callEndpoint(token, ({ signal, headers }) =>
         POST('/backup/records', {
           signal,
           headers: { ...headers, 'Content-Encoding': 'gzip' },
-          body: page,
-          bodySerializer: (body) => gzipSync(strToU8(JSON.stringify(body))),
+          // The generated types declare the body before compression.
+          body: {},
+          bodySerializer: () => body,
         }),
       ),
     downloadRecords: (token, query) =>

@@ -28,8 +28,8 @@ export async function createSimulatedPhone(server, models, random) {
   phone.api.downloadRecords = addFaults((token, query) =>
     server.api.downloadRecords(token, { ...query, limit: DOWNLOAD_PAGE_SIZE }),
   );
-  phone.api.uploadRecords = addFaults(async (token, page) => {
-    const result = await server.api.uploadRecords(token, page);
+  phone.api.uploadRecords = addFaults(async (token, body) => {
+    const result = await server.api.uploadRecords(token, body);
     expectNoMissingCustomer(await server.api.downloadRecords(token, { limit: Infinity }));
     return result;
   });

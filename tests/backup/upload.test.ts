@@ -1,7 +1,10 @@
+import { decompressPage } from '../../dev/api/decompressPage';
 import { ApiError } from '../../src/api/errors';
 import { upsertBusinessProfile } from '../../src/database/businessProfile';
 import { signOut } from '../../src/services/account/signOut';
 import { startAutomaticBackup } from '../../src/services/backup/automaticBackup';
+import { restoreFromServer } from '../../src/services/backup/restoreFromServer';
+import { fetchBackupSummary } from '../../src/services/backup/restoreOffer';
 import { deleteTransaction } from '../../src/services/ledger/deletion';
 import { addSales, editSale } from '../helpers/backupRecords';
 import { createSignedInPhone, listAmounts, runTimersUntilSettled } from '../helpers/testPhone';
@@ -14,6 +17,8 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 const listServerAmounts = async () => listAmounts((await phone.server.readBackup()).transactions);
+const listSentCollections = () =>
+  phone.api.uploadRecords.mock.calls.flatMap(([, body]) => Object.keys(decompressPage(body)));
 const loseResponse = () => Promise.reject(new ApiError('network_failed', 'lost'));
 
 it('sends an edit made during its upload', async () => {
@@ -53,8 +58,39 @@ it('sends a customer saved during an upload before her sale', async () => {
 
   await phone.backUp();
 
-  const collections = phone.api.uploadRecords.mock.calls.flatMap(([, page]) => Object.keys(page));
-  expect(collections).toEqual(['transactions', 'customers', 'transactions']);
+  expect(listSentCollections()).toEqual(['transactions', 'customers', 'transactions']);
+});
+
+it('repeats a failed page of customers before it sends their sales', async () => {
+  await phone.addCreditSale('Ada', 3_000_00);
+  jest.spyOn(phone.api, 'uploadRecords').mockImplementationOnce(loseResponse);
+
+  await runTimersUntilSettled(phone.backUp());
+
+  expect(listSentCollections()).toEqual(['customers', 'customers', 'transactions']);
+});
+
+it('sends no row that a replace removed between two pages', async () => {
+  await phone.server.storePage({});
+  const summary = await fetchBackupSummary(phone);
+  const request = { mode: 'replace', summary, unknownCustomerName: 'Unknown' };
+  await phone.addCreditSale('Ada', 3_000_00);
+  phone.runDuringCall('uploadRecords', () => void restoreFromServer(phone, request));
+
+  await phone.backUp();
+
+  expect(await listServerAmounts()).toEqual([]);
+});
+
+it('lowers the pending count after each page', async () => {
+  await addSales(phone, 1001);
+  await phone.restart();
+  const pendingCounts = new Set();
+  phone.backupStore.subscribe(({ ledger }) => pendingCounts.add(ledger.pendingCount));
+
+  await phone.backUp();
+
+  expect([...pendingCounts]).toEqual([1001, 501, 1, 0]);
 });
 
 it('omits nulls and derived columns', async () => {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createTestDevice } from './testDevice';
 import { createTestLedger } from './testLedger';
 import { createFakeServer } from '../../dev/api/createFakeServer';
+import { compressPage } from '../../src/api/compressPage';
 import { selectLedgerState } from '../../src/database/backup/ledgerOwner';
 import { readFileSummary } from '../../src/domain/backup/fileFormat';
 import { loadAccountState } from '../../src/services/account/context';
@@ -24,7 +25,8 @@ export function createTestServer(getCurrentTime = undefined) {
     ...server,
     readBackup: async (login = 'ada') =>
       server.api.downloadRecords(await getAccessToken(login), { limit: Infinity }),
-    storePage: async (page) => server.api.uploadRecords(await getAccessToken('ada'), page),
+    storePage: async (page) =>
+      server.api.uploadRecords(await getAccessToken('ada'), compressPage(page)),
   };
 }
 

@@ -61,7 +61,8 @@ export function runExclusively<Result>(
   );
 }
 
-function reloadLedgerState(context: Pick<AccountContext, 'database' | 'backupStore'>) {
+/** Never rejects: a failure goes into the status. */
+export function reloadLedgerState(context: Pick<AccountContext, 'database' | 'backupStore'>) {
   return context.database.read(selectLedgerState).then(
     (ledger) => context.backupStore.setState({ ledger }),
     (lastError: unknown) => context.backupStore.setState({ lastError }),

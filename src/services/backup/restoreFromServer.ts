@@ -30,20 +30,26 @@ export function restoreFromServer(
 
 async function* downloadPages(context: AccountContext, signal: AbortSignal) {
   const requestPage = createPageRequester();
-  const downloadPage = (cursor: string | undefined) =>
-    requestPage(async (limit) =>
+  function startDownload(cursor?: string) {
+    const request = requestPage(async (limit) =>
       signal.aborted
         ? null
         : callWithSession(context, (api, token) => api.downloadRecords(token, { cursor, limit })),
     );
+    const download = waitUnlessAborted(request, signal);
+    // It can fail before the loop awaits it, which would count as an unhandled rejection.
+    download.catch(() => undefined);
+    return download;
+  }
 
-  let cursor: string | undefined;
-  do {
-    const page = await waitUnlessAborted(downloadPage(cursor), signal);
-    if (page === null) return;
-    cursor = cursorSchema.parse(page.nextCursor) ?? undefined;
+  let page = await startDownload();
+  while (page !== null) {
+    const cursor = cursorSchema.parse(page.nextCursor);
+    // The next page downloads while this one is validated and staged.
+    const nextDownload = cursor === null ? null : startDownload(cursor);
     yield pageSchema.parse(page);
-  } while (cursor !== undefined);
+    page = await nextDownload;
+  }
 }
 
 /** Resolves with null as soon as `signal` is aborted, so that Cancel never waits for a timeout. */

@@ -67,6 +67,8 @@ export async function restoreRecords(
     });
     return 'restored';
   } finally {
+    // After a failure, this ends the retries of a download that is still running.
+    controller.abort();
     // This only frees space, so its failure must not hide the outcome. The next restore repeats it.
     await database.writeSilently(clearStaging).catch(() => undefined);
     backupStore.setState({ restore: null });

@@ -2,30 +2,23 @@ import { z } from 'zod';
 
 import { canUpload } from './backupStatus';
 import { createPageRequester } from './pageRequests';
+import { openPendingPageReader, type PendingPage, type PendingPageReader } from './pendingPages';
 import { uploadAudio } from './uploadAudio';
+import { compressPage } from '../../api/compressPage';
 import { hasErrorCode } from '../../api/errors';
 import { selectLedgerOwner, setLastBackupAt } from '../../database/backup/ledgerOwner';
-import {
-  clearPendingMarks,
-  selectPendingBatch,
-  type RowBatch,
-} from '../../database/backup/pendingRows';
+import { clearPendingMarks } from '../../database/backup/pendingRows';
 import { expireReplacedRows } from '../../database/backup/replace';
 import { selectWaitingAudio } from '../../database/voiceAudio';
-import {
-  encodePage,
-  findRejectedIds,
-  instantSchema,
-  type StoredRow,
-} from '../../domain/backup/pages';
-import { runExclusively, type AccountContext } from '../account/context';
+import { findRejectedIds, instantSchema, type StoredRow } from '../../domain/backup/pages';
+import { reloadLedgerState, type AccountContext } from '../account/context';
 import { assertOnline, callWithSession } from '../account/session';
 
 const acknowledgementSchema = z.object({ ok: z.literal(true), serverTime: instantSchema });
 
 interface BackupRun {
+  reader: PendingPageReader;
   hasSentPage: boolean;
-  uploadedCount: number;
   rejectedIds: StoredRow['id'][];
 }
 
@@ -34,24 +27,27 @@ interface BackupRun {
  * mutex for one page or file at a time, so a sign-out or a restore never waits for a long backup.
  */
 export async function runBackup(context: AccountContext): Promise<void> {
-  const { backupStore } = context;
+  const { backupMutex, backupStore, database } = context;
   assertOnline(context);
   if (backupStore.getState().uploadedCount !== null) return;
+  backupStore.setState({ uploadedCount: 0, lastError: null });
 
-  const run: BackupRun = { hasSentPage: false, uploadedCount: 0, rejectedIds: [] };
+  const reader = openPendingPageReader(database);
+  const run: BackupRun = { reader, hasSentPage: false, rejectedIds: [] };
   const requestPage = createPageRequester();
   try {
     let hasMore = true;
     while (hasMore) {
-      backupStore.setState({ uploadedCount: run.uploadedCount, lastError: null });
       hasMore = await requestPage((pageSize) =>
-        runExclusively(context, () => uploadNextPage(context, run, pageSize)),
+        backupMutex.runExclusive(() => uploadNextPage(context, run, pageSize)),
       );
     }
   } catch (error) {
     backupStore.setState({ lastError: error });
     throw error;
   } finally {
+    reader.close();
+    await reloadLedgerState(context);
     backupStore.setState({ uploadedCount: null, rejectedCount: run.rejectedIds.length });
   }
 }
@@ -64,22 +60,24 @@ async function uploadNextPage(context: AccountContext, run: BackupRun, pageSize:
   const owner = await database.read(selectLedgerOwner);
   if (!canUpload(sessionStore.getState().session, owner)) return false;
 
-  const batch = await database.read((connection) =>
-    selectPendingBatch(connection, pageSize, run.rejectedIds),
-  );
-  if (batch === null) {
+  const page = await run.reader.readNextPage(pageSize, run.rejectedIds);
+  if (page === null) {
     // An empty page confirms that the account and its backup still exist.
-    if (!run.hasSentPage && owner.lastBackupAt !== null) await uploadBatch(context, null);
+    if (!run.hasSentPage && owner.lastBackupAt !== null) await uploadPage(context, null);
     run.hasSentPage = true;
     return uploadNextAudio(context, run);
   }
 
+  // The phone compresses the next page while this one is on the network.
+  run.reader.prefetchPage(pageSize, [...run.rejectedIds, ...page.rows.map((row) => row.id)]);
   try {
-    await uploadBatch(context, batch);
-    run.uploadedCount += batch.rows.length;
+    await uploadPage(context, page);
+    reportProgress(context, page.rows.length);
   } catch (error) {
+    // This page's rows are still pending, and the next page may refer to them.
+    run.reader.discardPrefetchedPage();
     if (!hasErrorCode(error, 'invalid_records', 'record_quota_exceeded')) throw error;
-    const rejectedIds = findRejectedIds(batch.table.collection, batch.rows, error.rejectedIds);
+    const rejectedIds = findRejectedIds(page.table.collection, page.rows, error.rejectedIds);
     if (rejectedIds.length === 0) throw error;
     run.rejectedIds.push(...rejectedIds);
   }
@@ -94,19 +92,27 @@ async function uploadNextAudio(context: AccountContext, run: BackupRun) {
   );
   if (audio === null) return false;
   const outcome = await uploadAudio(context, audio);
-  if (outcome === 'uploaded') run.uploadedCount++;
+  if (outcome === 'uploaded') reportProgress(context, 1);
   if (outcome === 'rejected') run.rejectedIds.push(audio.id);
   return true;
 }
 
-async function uploadBatch(context: AccountContext, batch: RowBatch | null) {
-  const page = batch === null ? {} : encodePage(batch.table.collection, batch.rows);
-  const response = await callWithSession(context, (api, token) => api.uploadRecords(token, page));
+async function uploadPage(context: AccountContext, page: PendingPage | null) {
+  const body = page?.body ?? compressPage({});
+  const response = await callWithSession(context, (api, token) => api.uploadRecords(token, body));
   const { serverTime } = acknowledgementSchema.parse(response);
 
   await context.database.writeSilently(async (connection) => {
-    if (batch !== null) await clearPendingMarks(connection, batch);
+    if (page !== null) await clearPendingMarks(connection, page);
     await setLastBackupAt(connection, serverTime);
     await expireReplacedRows(connection, serverTime);
   });
+}
+
+/** Subtracts from `pendingCount`, because counting again would scan every pending row per page. */
+function reportProgress({ backupStore }: AccountContext, count: number) {
+  backupStore.setState(({ ledger, uploadedCount }) => ({
+    uploadedCount: (uploadedCount ?? 0) + count,
+    ledger: { ...ledger, pendingCount: Math.max(ledger.pendingCount - count, 0) },
+  }));
 }
