@@ -1,3 +1,5 @@
+import { useQuery, type QueryClient } from '@tanstack/react-query';
+
 import { useLedgerPages, useLedgerQuery } from './useLedgerQuery';
 import { selectFrequentItems } from '../database/frequentItems';
 import { selectCustomerLedgerPage } from '../database/transactionPages';
@@ -11,10 +13,13 @@ import {
 } from '../domain/listing';
 import type { TransactionType } from '../domain/records';
 import type { EntryType } from '../domain/transactionKinds';
+import { LEDGER_QUERY_KEY, useRuntime } from '../providers/runtime';
 import { useSetting } from '../providers/SettingsProvider';
 import { useToday } from '../providers/TodayProvider';
 import { readDaySummary } from '../services/ledger/readDaySummary';
 import { readHistoryPage, type HistoryPage } from '../services/ledger/readHistoryPage';
+
+const DAY_SUMMARY_KEY = 'daySummary';
 
 export function useTransaction(transactionId: string) {
   return useLedgerQuery(['transaction', transactionId], (connection) =>
@@ -25,8 +30,16 @@ export function useTransaction(transactionId: string) {
 export function useTodaySummary() {
   const today = useToday();
   const debtAlertDays = useSetting('debtAlertDays');
-  return useLedgerQuery(['daySummary', today, debtAlertDays], (connection) =>
+  return useLedgerQuery([DAY_SUMMARY_KEY, today, debtAlertDays], (connection) =>
     readDaySummary(connection, today, debtAlertDays),
+  );
+}
+
+/** Resolves once the read that a write has started ends, whether or not it succeeds. */
+export function waitForTodaySummary(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries(
+    { queryKey: [LEDGER_QUERY_KEY, DAY_SUMMARY_KEY] },
+    { cancelRefetch: false },
   );
 }
 
@@ -46,10 +59,12 @@ export function useCustomerLedgerPages(customerId: string) {
   );
 }
 
-/** Cash and credit sales share their items. */
+/** Cash and credit sales share their items. A write does not reorder those of an open form. */
 export function useFrequentItems(type: EntryType) {
+  const { database } = useRuntime();
   const types: TransactionType[] = type === 'expense' ? ['expense'] : ['sale', 'credit_sale'];
-  return useLedgerQuery(['frequentItems', types], (connection) =>
-    selectFrequentItems(connection, types),
-  );
+  return useQuery({
+    queryKey: ['frequentItems', types],
+    queryFn: () => database.read((connection) => selectFrequentItems(connection, types)),
+  });
 }

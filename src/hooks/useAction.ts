@@ -1,25 +1,33 @@
-import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
 import { useFeedback } from './useFeedback';
 
-/** Runs a user's action. A tap while it runs is ignored, and a failure becomes an error toast. */
-export function useAction<Input = void>(action: (input: Input) => Promise<unknown>) {
+/**
+ * Runs a user's action. A tap while it runs is ignored, and a failure becomes an error toast.
+ * `isRunning` becomes true after `busyDelayMs`, so a quicker action flashes no spinner.
+ */
+export function useAction<Input = void>(
+  action: (input: Input) => Promise<unknown>,
+  { busyDelayMs = 0 } = {},
+) {
   const { showError } = useFeedback();
-  // A ref, because two taps can arrive before `isPending` has rendered.
+  const [isRunning, setIsRunning] = useState(false);
+  // A ref, because two taps can arrive before `isRunning` has rendered.
   const isRunningRef = useRef(false);
-  const { mutate, isPending } = useMutation({
-    mutationFn: action,
-    onError: showError,
-    onSettled: () => {
-      isRunningRef.current = false;
-    },
-  });
 
-  function run(input: Input) {
+  async function runAction(input: Input) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
-    mutate(input);
+    const timer = setTimeout(() => setIsRunning(true), busyDelayMs);
+    try {
+      await action(input);
+    } catch (error) {
+      showError(error);
+    } finally {
+      clearTimeout(timer);
+      isRunningRef.current = false;
+      setIsRunning(false);
+    }
   }
-  return { run, isRunning: isPending };
+  return { run: (input: Input) => void runAction(input), isRunning };
 }

@@ -5,6 +5,9 @@ import { useAction } from './useAction';
 import { LedgerError, type LedgerErrorCode } from '../domain/errors';
 import { useRuntime } from '../providers/runtime';
 
+/** Most saves end sooner, and then the form does not re-render before it closes. */
+const BUSY_DELAY_MS = 300;
+
 /** Calls `markSaved` after its write and before it navigates away. */
 export type SaveValues<Values> = (values: Values, markSaved: () => void) => Promise<void>;
 
@@ -36,9 +39,13 @@ export function useFormSubmit<Input extends FieldValues, Output>(
     }
   }
 
-  const { run: submit, isRunning: isSubmitting } = useAction(async () => {
+  async function submitForm() {
     if (isSavedRef.current) return;
     await form.handleSubmit(saveValidValues, () => haptics.playEffect('error'))();
+  }
+
+  const { run: submit, isRunning: isSubmitting } = useAction(submitForm, {
+    busyDelayMs: BUSY_DELAY_MS,
   });
   return { submit, isSubmitting, markSaved, isSaved: () => isSavedRef.current };
 }

@@ -2,23 +2,16 @@ import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, View } from 'react-native';
 
+import { PasteAmountButton } from './PasteAmountButton';
 import type { AmountFormValues } from '../../domain/amountInput';
-import {
-  createPresetAmount,
-  evaluateExpression,
-  formatExpression,
-  hasOperator,
-} from '../../domain/calculator';
-import { formatNaira, parseNaira } from '../../domain/money';
-import { useAction } from '../../hooks/useAction';
+import { evaluateExpression, formatExpression, hasOperator } from '../../domain/calculator';
+import { formatNaira } from '../../domain/money';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { translateFieldError } from '../../i18n/errorMessages';
-import { useRuntime } from '../../providers/runtime';
 import type { Tone } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { FittedText } from '../ui/FittedText';
-import { IconButton } from '../ui/IconButton';
 import { InlineError } from '../ui/InlineError';
 
 /** The end of a long calculation is the part that is being typed. */
@@ -33,21 +26,10 @@ interface Props {
 /** Shows the keypad's amount and its error. A tap brings the keypad back from a text field. */
 export function AmountField({ tone, isFromNote = false }: Props) {
   const { t } = useTranslation();
-  const { readClipboardText } = useRuntime();
   const isShortScreen = useIsShortScreen();
-  const { control, setValue, setError } = useFormContext<AmountFormValues>();
+  const { control } = useFormContext<AmountFormValues>();
   const { expression } = useWatch({ control, name: 'amount' });
   const error = useFormState({ control, name: 'amount' }).errors.amount;
-
-  const { run: pasteAmount } = useAction(async () => {
-    const parsed = parseNaira(await readClipboardText());
-    if (!parsed.ok) {
-      setError('amount', { message: parsed.code });
-      return;
-    }
-    const amount = { ...createPresetAmount(parsed.amountKobo), isPreset: false };
-    setValue('amount', amount, { shouldDirty: true, shouldValidate: true });
-  });
 
   const isCalculation = hasOperator(expression);
   const typedText = formatExpression(expression);
@@ -78,12 +60,7 @@ export function AmountField({ tone, isFromNote = false }: Props) {
             align="center"
           />
         </Pressable>
-        <IconButton
-          variant="plain"
-          icon="clipboard-outline"
-          label={t('entry.pasteAmount')}
-          onPress={pasteAmount}
-        />
+        <PasteAmountButton />
       </View>
       <InlineError message={translateFieldError(t, error)} />
     </View>

@@ -1,20 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { getDayStart } from '../../domain/dates';
 import type { Transaction } from '../../domain/records';
+import type { TabScreenProps } from '../../navigation/routes';
 import { useToday } from '../../providers/TodayProvider';
 import { TransactionRow } from '../transactions/TransactionRow';
 import { ListCard } from '../ui/ListCard';
 import { SectionHeader } from '../ui/SectionHeader';
 import { TextButton } from '../ui/TextButton';
 
-interface Props {
-  transactions: Transaction[];
-  onSeeAll: () => void;
-}
-
-export function LatestRecords({ transactions, onSeeAll }: Props) {
+export function LatestRecords({ transactions }: { transactions: Transaction[] }) {
   const { t } = useTranslation();
+  const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();
   const today = useToday();
   if (transactions.length === 0) return null;
 
@@ -22,7 +20,9 @@ export function LatestRecords({ transactions, onSeeAll }: Props) {
     <>
       <SectionHeader
         title={t('home.latest')}
-        action={<TextButton label={t('home.seeAll')} onPress={onSeeAll} />}
+        action={
+          <TextButton label={t('home.seeAll')} onPress={() => navigation.navigate('History', {})} />
+        }
       />
       <ListCard>
         {transactions.map((transaction) => (

@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import type { DebtSummary } from '../../domain/debtSummary';
 import { useFormatters } from '../../hooks/useFormatters';
+import type { TabScreenProps } from '../../navigation/routes';
 import { describeDebtors } from '../customers/describeDebtors';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
@@ -12,20 +15,20 @@ import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { RowContent } from '../ui/RowContent';
 
-interface Props {
-  summary: DebtSummary;
-  onPress: () => void;
-}
-
-export function TotalOwedCard({ summary, onPress }: Props) {
+export const TotalOwedCard = memo(function TotalOwedCard({ summary }: { summary: DebtSummary }) {
   const { t } = useTranslation();
+  const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();
   const { formatAmount } = useFormatters();
   const overdueBadge = summary.overdueCount > 0 && (
     <Badge tone="negative" label={t('home.lateCount', { lateCount: summary.overdueCount })} />
   );
 
   return (
-    <Pressable role="button" onPress={onPress} className="active:opacity-70">
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('Customers', { filter: 'all' })}
+      className="active:opacity-70"
+    >
       <Card className="flex-row items-center gap-3 px-3.5 py-2.5">
         <IconTile icon="people" tone="warning" />
         <RowContent value={overdueBadge}>
@@ -38,4 +41,4 @@ export function TotalOwedCard({ summary, onPress }: Props) {
       </Card>
     </Pressable>
   );
-}
+});

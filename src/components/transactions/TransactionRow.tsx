@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 
 import { describeTransaction } from './describeTransaction';
 import { TransactionRowLayout } from './TransactionRowLayout';
@@ -27,4 +28,9 @@ export const TransactionRow = memo(function TransactionRow({ transaction, showsD
       caption={transaction.type === 'credit_sale' ? t('ledger.onCredit') : undefined}
     />
   );
-});
+}, arePropsEqual);
+
+/** A save shifts every row of a list, and the query then returns each as a new object. */
+function arePropsEqual(previous: Props, next: Props): boolean {
+  return previous.showsDay === next.showsDay && shallow(previous.transaction, next.transaction);
+}

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import type { FieldValues, UseFormSubscribe } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -23,7 +23,8 @@ export function DiscardGuard<Values extends FieldValues>({ subscribe, isSaved }:
     () =>
       subscribe({
         formState: { isDirty: true },
-        callback: (state) => setIsDirty(state.isDirty === true),
+        // A transition, so that the first digit is drawn before the navigator re-renders.
+        callback: (state) => startTransition(() => setIsDirty(state.isDirty === true)),
       }),
     [subscribe],
   );

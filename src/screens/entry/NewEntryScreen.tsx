@@ -5,6 +5,7 @@ import { Screen } from '../../components/ui/Screen';
 import type { EntryDraft } from '../../domain/drafts';
 import { createBlankEntryValues } from '../../domain/entryForm';
 import { formatNaira } from '../../domain/money';
+import { waitForTodaySummary } from '../../hooks/transactionQueries';
 import { emitNoteSaved } from '../../hooks/useNoteSaved';
 import { useSavedToast } from '../../hooks/useSavedToast';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -20,7 +21,9 @@ export function NewEntryScreen({ navigation, route: { params } }: StackScreenPro
     const result = await saveEntry(runtime, draft);
     markSaved();
     if (draft.source === 'note') emitNoteSaved();
-    navigation.goBack();
+    // Home then appears with its new totals, and is drawn once.
+    await waitForTodaySummary(runtime.queryClient);
+    if (navigation.isFocused()) navigation.goBack();
     const amount = formatNaira(draft.amountKobo);
     showSavedToast(t(`entry.saved.${draft.type}`, { amount }), result);
   }

@@ -1,3 +1,4 @@
+import { canUpload } from './backupStatus';
 import { runBackup } from './runBackup';
 import type { AppDependencies } from '../../device/dependencies';
 import type { AccountContext } from '../account/context';
@@ -9,7 +10,7 @@ const RETRY_DELAY_MS = 5 * 60 * 1000;
 export function startAutomaticBackup(
   context: AccountContext & Pick<AppDependencies, 'appState'>,
 ): () => void {
-  const { appState, backupStore, database, network } = context;
+  const { appState, backupStore, database, network, sessionStore } = context;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
@@ -21,7 +22,8 @@ export function startAutomaticBackup(
   function backUpPendingRows() {
     clearTimeout(timer);
     timer = undefined;
-    if (backupStore.getState().ledger.pendingCount === 0) return;
+    const { ledger } = backupStore.getState();
+    if (ledger.pendingCount === 0 || !canUpload(sessionStore.getState().session, ledger)) return;
     // `runBackup` has put the failure in the status, which is the only place that shows it.
     runBackup(context).catch(() => {
       if (!isStopped && timer === undefined) scheduleBackup(RETRY_DELAY_MS);
