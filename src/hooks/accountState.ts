@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 
 import { useRuntime } from '../providers/runtime';
 import { getBackupStatus } from '../services/backup/backupStatus';
@@ -13,7 +14,19 @@ export function useIsOffline() {
   return useSyncExternalStore(network.subscribe, network.isOffline);
 }
 
+/** Leaves out a restore's progress, which changes with every page. */
 export function useBackupState() {
-  const state = useStore(useRuntime().backupStore);
-  return { ...state, status: getBackupStatus(state, useSession(), useIsOffline()) };
+  const session = useSession();
+  const isOffline = useIsOffline();
+  return useStore(
+    useRuntime().backupStore,
+    useShallow((state) => {
+      const { restore, ...otherState } = state;
+      return { ...otherState, status: getBackupStatus(state, session, isOffline) };
+    }),
+  );
+}
+
+export function useRestoreProgress() {
+  return useStore(useRuntime().backupStore, (state) => state.restore);
 }

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { useBackupState } from '../../hooks/accountState';
+import { useRestoreProgress } from '../../hooks/accountState';
 import { Button } from '../ui/Button';
 import { NumericText } from '../ui/NumericText';
 import { ProgressBar } from '../ui/ProgressBar';
 
 export function RestoreProgress() {
   const { t } = useTranslation();
-  const { restore } = useBackupState();
+  const restore = useRestoreProgress();
   if (restore === null) return <ProgressBar label={t('restore.running')} fraction={0} />;
   const { readCount, totalCount, cancel } = restore;
 

@@ -8,9 +8,9 @@ const TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
 
 /** Continues the CRC-32 of RFC 1952 over `bytes`. The checksum of no bytes is 0. */
 export function updateCrc32(checksum: number, bytes: Uint8Array): number {
-  const register = bytes.reduce(
-    (value, byte) => (TABLE[(value ^ byte) & 0xff] ?? 0) ^ (value >>> 8),
-    ~checksum,
-  );
+  let register = ~checksum;
+  for (let index = 0; index < bytes.length; index++) {
+    register = (TABLE[(register ^ (bytes[index] ?? 0)) & 0xff] ?? 0) ^ (register >>> 8);
+  }
   return ~register >>> 0;
 }

@@ -8,7 +8,8 @@ import { encodePage } from '../../domain/backup/pages';
 import { formatIsoDate } from '../../domain/dates';
 import { runExclusively, type AccountContext } from '../account/context';
 
-const PAGE_SIZE = 500;
+/** A page is compressed, and later validated, in one task, during which the screen cannot respond. */
+const PAGE_SIZE = 250;
 
 /** Streams every record to a file and opens the share sheet. `onProgress` receives 0 to 1. */
 export function shareBackupFile(
@@ -24,7 +25,8 @@ export function shareBackupFile(
       for await (const rows of readTable(database, table)) {
         yield encodePage(table.collection, rows);
         readCount += rows.length;
-        onProgress(readCount / Math.max(totalCount, readCount));
+        // In whole percent, so that a large ledger does not re-render the screen for every page.
+        onProgress(Math.floor((100 * readCount) / Math.max(totalCount, readCount)) / 100);
       }
     }
   }
