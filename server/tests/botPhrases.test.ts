@@ -23,7 +23,7 @@ describe('a phrase for "has not paid" or "will pay"', () => {
 });
 
 describe('a unit price', () => {
-  it.each(['3 bread at 800 each', '3 bread @ 800', '3 x 800', '3 burodi kowanne 800'])(
+  it.each(['3 bread at 800 each', '3 bread @ 800', '3 x 800', '800 x 3', '3 burodi kowanne 800'])(
     'is multiplied by the quantity and kept in the note: %s',
     (note) => {
       expect(parseCommand(`Ada ${note}`)).toMatchObject({

@@ -4,6 +4,7 @@ import {
   DEBT_PHRASES,
   LEADING_DEBT_PHRASES,
   LEADING_UNIT_PRICE_PHRASES,
+  MULTIPLICATION_SIGNS,
   NOTE_PHRASES,
   PAYMENT_PHRASES,
   UNIT_PRICE_PHRASES,
@@ -53,16 +54,24 @@ function isPayment(tokens: Token[]): boolean {
   );
 }
 
-/** Returns the 3 of `3 bread 800 each`, or null unless the token at `amountIndex` is a unit price. */
+function readWholeQuantity(token: Token | undefined): number | null {
+  return token?.kind === 'quantity' && /^[1-9]\d*$/.test(token.keyword)
+    ? Number(token.keyword)
+    : null;
+}
+
+/** Returns the 3 of `3 bread 800 each` or `800 x 3`. Null unless `amountIndex` is a unit price's. */
 function findUnitCount(tokens: Token[], amountIndex: number): number | null {
+  if (countPhraseWords(tokens, amountIndex + 1, MULTIPLICATION_SIGNS) > 0) {
+    return readWholeQuantity(tokens[amountIndex + 2]);
+  }
   const isUnitPrice =
     countPhraseWords(tokens, amountIndex - 1, LEADING_UNIT_PRICE_PHRASES) > 0 ||
     countPhraseWords(tokens, amountIndex + 1, UNIT_PRICE_PHRASES) > 0;
   const [firstNumber, secondNumber] = tokens
     .slice(0, amountIndex)
     .filter(({ kind }) => kind === 'quantity' || kind === 'amount');
-  if (!isUnitPrice || firstNumber?.kind !== 'quantity' || secondNumber) return null;
-  return /^[1-9]\d*$/.test(firstNumber.keyword) ? Number(firstNumber.keyword) : null;
+  return isUnitPrice && !secondNumber ? readWholeQuantity(firstNumber) : null;
 }
 
 function findRefusal(

@@ -51,6 +51,8 @@ export const UNPAID_PHRASES: Phrases = {
   yo: ['ko', 'ma', 'maa'],
 };
 
+export const MULTIPLICATION_SIGNS: Phrases = { en: ['x', '×'] };
+
 /** "Times" or "each" before a unit price. */
 export const LEADING_UNIT_PRICE_PHRASES: Phrases = { en: ['x', '×', '@'], ha: ['kowanne'] };
 
