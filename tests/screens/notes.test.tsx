@@ -146,6 +146,20 @@ describe('a payment note', () => {
 
     expect(screen.getByLabelText('Owes you ₦2,000')).toBeVisible();
   });
+
+  it('keeps other input of a form that was opened on Customer detail', async () => {
+    await launchApp({ seed: seedDebtor });
+    await openTab('Customers');
+    await pressControl('Ada');
+    await pressControl('Credit sale');
+    await pressKeys('500');
+
+    await suggestNote('Ada paid me 1000');
+    await pressControl('Save payment');
+    await pressControl('Back');
+
+    expect(screen.getByLabelText('Amount ₦500')).toBeVisible();
+  });
 });
 
 describe('the note bar on the entry form', () => {

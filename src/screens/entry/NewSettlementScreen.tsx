@@ -23,7 +23,11 @@ export function NewSettlementScreen({ navigation, route }: StackScreenProps<'New
     const result = await saveSettlement(runtime, { ...draft, source });
     markSaved();
     if (source === 'note') emitNoteSaved();
-    navigation.popTo('CustomerDetail', { customerId: draft.customerId });
+    const params = { customerId: draft.customerId };
+    // Popping would also remove an entry form that still has unsaved input.
+    const isAboveEntryForm = navigation.getState().routes.some(({ name }) => name === 'NewEntry');
+    if (isAboveEntryForm) navigation.replace('CustomerDetail', params);
+    else navigation.popTo('CustomerDetail', params);
     const amount = formatNaira(draft.amountKobo);
     const balance = formatBalance(result.balanceKobo);
     showSavedToast(t(`settlement.saved.${kind}`, { amount, balance }), result);
