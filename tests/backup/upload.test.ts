@@ -30,6 +30,16 @@ it('sends an edit made during its upload', async () => {
   expect(await listServerAmounts()).toEqual([3_500_00]);
 });
 
+it('sends a sale saved while a backup with nothing pending checks the account', async () => {
+  await phone.addSale(100_00);
+  await phone.backUp();
+  phone.runDuringCall('uploadRecords', () => phone.addSale(200_00));
+
+  await phone.backUp();
+
+  expect(await listServerAmounts()).toEqual([100_00, 200_00]);
+});
+
 it('sends a new row and an edit after the clock is set back', async () => {
   const sale = await phone.addSale(100_00);
   await phone.backUp();

@@ -62,10 +62,11 @@ async function uploadNextPage(context: AccountContext, run: BackupRun, pageSize:
 
   const page = await run.reader.readNextPage(pageSize, run.rejectedIds);
   if (page === null) {
+    if (run.hasSentPage || owner.lastBackupAt === null) return uploadNextAudio(context, run);
     // An empty page confirms that the account and its backup still exist.
-    if (!run.hasSentPage && owner.lastBackupAt !== null) await uploadPage(context, null);
+    await uploadPage(context, null);
     run.hasSentPage = true;
-    return uploadNextAudio(context, run);
+    return true;
   }
 
   // The phone compresses the next page while this one is on the network.
