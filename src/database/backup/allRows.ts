@@ -30,16 +30,16 @@ export function selectRecordCounts(connection: SqlConnection): Promise<RecordCou
   );
 }
 
-/** Reads a table in insertion order, deleted rows included. `position` is the keyset cursor. */
+/** Reads a table in insertion order, deleted rows included. `rowId` is the keyset cursor. */
 export function selectRowsAfter(
   connection: SqlConnection,
   table: BackedUpTable,
-  position: number,
+  rowId: number,
   limit: number,
-): Promise<(StoredRow & { position: number })[]> {
+): Promise<(StoredRow & { rowId: number })[]> {
   return connection.selectRows(sql`
-    SELECT rowid AS position, ${joinColumns(table.allColumns)} FROM ${table.live}
-    WHERE rowid > ${position} ORDER BY rowid LIMIT ${limit}`);
+    SELECT rowid AS rowId, ${joinColumns(table.allColumns)} FROM ${table.live}
+    WHERE rowid > ${rowId} ORDER BY rowid LIMIT ${limit}`);
 }
 
 export async function deleteAllRows(connection: SqlConnection, copy: TableCopy): Promise<void> {

@@ -64,7 +64,7 @@ async function markLocalOnlyRowsPending(connection: SqlConnection, table: Backed
 }
 
 /** After a download, the staged rows show exactly which audio the server holds. */
-export async function reconcileWithServer(connection: SqlConnection): Promise<void> {
+export async function copyStagedRemoteKeys(connection: SqlConnection): Promise<void> {
   await connection.runStatement(sql`
     UPDATE voiceNotes
     SET remoteKey = (SELECT remoteKey FROM staged_voiceNotes WHERE id = voiceNotes.id)`);

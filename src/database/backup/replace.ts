@@ -9,7 +9,7 @@ import type { RestoreSource } from '../../domain/backup/restore';
 
 const UNDO_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
 
-/** The merchant agreed to replace what she had when it began, and nothing that she saved since. */
+/** Matches the rows that existed when the replace began, and none saved since. */
 const IS_REPLACEABLE = sql`(local.pending = 0 OR EXISTS (
   SELECT 1 FROM replaceableVersions
   WHERE id = CAST(local.id AS TEXT) AND updatedAt = local.updatedAt

@@ -24,7 +24,7 @@ const INSTANT_FIELDS = new Set(['createdAt', 'updatedAt', 'deletedAt', 'occurred
 
 export const instantSchema = z.iso.datetime().transform((text) => Date.parse(text));
 
-const phoneSchema = z.string().max(MAX_PHONE_LENGTH).nullish();
+const storedPhoneSchema = z.string().max(MAX_PHONE_LENGTH).nullish();
 
 const recordSchema = z.object({
   id: z.guid(),
@@ -37,7 +37,7 @@ const recordSchema = z.object({
 export const RECORD_SCHEMAS = {
   customers: recordSchema.extend({
     name: z.string().min(1).max(MAX_NAME_LENGTH),
-    phone: phoneSchema,
+    phone: storedPhoneSchema,
     dueDate: z.iso.date().nullish(),
     language: z.enum(LANGUAGES).nullish().catch(null),
   }),
@@ -57,7 +57,7 @@ export const RECORD_SCHEMAS = {
   voiceNotes: recordSchema.extend({ durationMs: z.int().min(0).max(MAX_VOICE_DURATION_MS) }),
   businessProfile: z.object({
     name: z.string().max(MAX_NAME_LENGTH).nullish(),
-    phone: phoneSchema,
+    phone: storedPhoneSchema,
     paymentInstructions: z.string().max(MAX_PAYMENT_INSTRUCTIONS_LENGTH).nullish(),
     updatedAt: instantSchema,
   }),

@@ -9,7 +9,7 @@ import { formatIsoDate } from '../../domain/dates';
 import { runExclusively, type AccountContext } from '../account/context';
 
 /** A page is compressed, and later validated, in one task, during which the screen cannot respond. */
-const PAGE_SIZE = 250;
+const FILE_PAGE_SIZE = 250;
 
 /** Streams every record to a file and opens the share sheet. `onProgress` receives 0 to 1. */
 export function shareBackupFile(
@@ -51,15 +51,15 @@ export function shareBackupFile(
 }
 
 async function* readTable(database: Database, table: BackedUpTable) {
-  let position = 0;
+  let rowId = 0;
   while (true) {
     const rows = await database.read((connection) =>
-      selectRowsAfter(connection, table, position, PAGE_SIZE),
+      selectRowsAfter(connection, table, rowId, FILE_PAGE_SIZE),
     );
     const lastRow = rows.at(-1);
     if (lastRow === undefined) return;
     yield rows;
-    position = lastRow.position;
+    rowId = lastRow.rowId;
   }
 }
 

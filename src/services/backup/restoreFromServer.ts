@@ -4,7 +4,7 @@ import { createPageRequester } from './pageRequests';
 import { requireOwnLedger } from './restoreOffer';
 import { restoreRecords, type RestoreOutcome, type RestoreRequest } from './restoreRecords';
 import { setLastBackupAt, setLedgerOwner } from '../../database/backup/ledgerOwner';
-import { reconcileWithServer } from '../../database/backup/merge';
+import { copyStagedRemoteKeys } from '../../database/backup/merge';
 import type { SqlConnection } from '../../device/sqlConnection';
 import { pageSchema } from '../../domain/backup/pages';
 import { runExclusively, type AccountContext } from '../account/context';
@@ -19,7 +19,7 @@ export function restoreFromServer(
   return runExclusively(context, async () => {
     const userId = await requireOwnLedger(context);
     async function onApplied(connection: SqlConnection) {
-      await reconcileWithServer(connection);
+      await copyStagedRemoteKeys(connection);
       await setLedgerOwner(connection, userId);
       await setLastBackupAt(connection, request.summary.lastBackupAt);
     }
