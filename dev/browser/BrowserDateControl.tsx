@@ -29,6 +29,7 @@ export function BrowserDateControl({ mode, value, minimum, maximum, onChange }: 
         padding: 14,
         border: `1px solid ${colors.border}`,
         borderRadius: RADII.field,
+        outlineColor: colors.brand,
         background: colors.surface,
         color: colors.primary,
         colorScheme: scheme,

@@ -29,6 +29,12 @@ export const browserVoiceFiles: VoiceFiles = {
   },
 };
 
+/**
+ * react-native-web ignores `cancelable={false}` and ends a press on any scroll event, including
+ * the one that a layout change causes. While recording, that would release the record button.
+ */
+const blockScrollEvent = (event: Event) => event.stopPropagation();
+
 export const browserMicrophone: Microphone = {
   hasPermission: async () =>
     (await navigator.permissions.query({ name: 'microphone' })).state === 'granted',
@@ -49,6 +55,7 @@ export const browserMicrophone: Microphone = {
       recorder.ondataavailable = (event) => resolve(event.data);
     });
     recorder.start();
+    addEventListener('scroll', blockScrollEvent, { capture: true });
     const startedAt = performance.now();
 
     return {
@@ -61,6 +68,7 @@ export const browserMicrophone: Microphone = {
         };
       },
       async stop() {
+        removeEventListener('scroll', blockScrollEvent, { capture: true });
         recorder.stop();
         closeStream(stream);
         await audioContext.close();

@@ -1,4 +1,5 @@
 import './hiddenScreens.css';
+import './multilineInputs.css';
 
 import { createHttpApi } from '../../src/api/httpApi';
 import { createGoogleStandIn, getDevelopmentServerUrl } from '../api/developmentServer';

@@ -1,5 +1,8 @@
 import { fetchSmsCode, generatePhone } from '../support/developmentServer';
 import { test } from './support/fixtures';
+import { pauseRequests } from './support/pauseRequests';
+
+const CODE_REQUEST_URL = /\/auth\/phone\/request/;
 
 const CONFIRMED_ACTIONS = {
   'sign-out': 'account.signOutDetail',
@@ -17,12 +20,18 @@ test('account', async ({ app }) => {
 
   await app.pressButton('backup.signIn');
   await app.capturePages('sign-in');
+  await app.fillField('signIn.phoneLabel', '0803');
+  await app.pressButton('signIn.sendCode');
+  await app.captureScreen('sign-in-invalid');
   await app.fillField('signIn.phoneLabel', phone);
   await app.setOffline(true);
   await app.pressButton('signIn.sendCode');
   await app.captureScreen('sign-in-offline');
   await app.setOffline(false);
+  const resumeCodeRequest = await pauseRequests(app.page, CODE_REQUEST_URL);
   await app.pressButton('signIn.sendCode');
+  await app.captureScreen('sign-in-in-progress');
+  resumeCodeRequest();
   await app.waitForText('signIn.codeSentTo');
   await app.captureScreen('code');
   await app.fillField('signIn.codeLabel', '000000');
@@ -41,8 +50,17 @@ test('account', async ({ app }) => {
     await app.closeSheet();
   }
   await app.setOffline(true);
-  await app.page.getByText(app.t('apiErrors.offline')).scrollIntoViewIfNeeded();
+  await app.scrollToText('apiErrors.offline');
   await app.captureScreen('offline');
   await app.pressRow(app.t('signIn.changeNumber'));
   await app.captureScreen('change-number');
+
+  await app.setOffline(false);
+  await app.page.route(CODE_REQUEST_URL, (route) =>
+    route.fulfill({ json: { resendAfterSeconds: 0 } }),
+  );
+  await app.fillField('signIn.phoneLabel', generatePhone());
+  await app.pressButton('signIn.sendCode');
+  await app.pressButton('signIn.confirmNumber');
+  await app.captureScreen('code-incomplete');
 });

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { gunzipSync } from 'node:zlib';
 
 import { test } from './support/fixtures';
+import { fulfillWithError } from './support/fulfillWithError';
 import { pauseRequests } from './support/pauseRequests';
 import { buildSampleBackup } from './support/sampleBackup';
 
@@ -12,15 +14,23 @@ async function signInToNewAccount(app) {
   await app.pressButton('signIn.google');
 }
 
-test('backup', async ({ app }) => {
+function rejectUploadedTransactions(route) {
+  const { transactions } = JSON.parse(gunzipSync(route.request().postDataBuffer()).toString());
+  const rejectedIds = transactions.map(({ id }) => id);
+  return fulfillWithError(route, 400, { code: 'invalid_records', rejectedIds });
+}
+
+test('backup', async ({ app, sample }) => {
   await app.startWithSampleLedger();
   await app.page.route(RECORDS_URL, (route) => route.abort());
   await signInToNewAccount(app);
-  await app.waitForText('backup.failed');
-  await app.page.getByText(app.t('backup.failed')).scrollIntoViewIfNeeded();
+  await app.scrollToText('backup.failed');
   await app.captureScreen('failed');
   await app.setOffline(true);
   await app.captureScreen('offline');
+  await app.openTab('home');
+  await app.captureScreen('home-offline');
+  await app.openTab('settings');
 
   await app.page.unroute(RECORDS_URL);
   const resumeUpload = await pauseRequests(app.page, RECORDS_URL);
@@ -37,8 +47,17 @@ test('backup', async ({ app }) => {
   await app.capturePages('restore-sheet');
   await app.pressButton('restore.action');
   await app.captureScreen('restore-in-progress');
+  await app.pressButton('restore.keepSelling');
+  await app.captureScreen('restore-in-background');
   resumeDownload();
   await app.waitForText('restore.done');
+
+  await app.pressRow(app.t('backupFile.subtitle'));
+  await app.pickBackupFile(await buildSampleBackup(sample));
+  await app.waitForText('restore.mergeOnly');
+  await app.capturePages('merge-only-sheet');
+  await app.closeSheet();
+  await app.goBack();
 
   await app.pressRow(app.t('account.google'));
   await app.pressRow(app.t('account.signOutDetail'));
@@ -47,8 +66,35 @@ test('backup', async ({ app }) => {
   await app.waitForText('restore.otherOwnerTitle');
   await app.capturePages('other-owner-sheet');
   await app.closeSheet();
-  await app.page.getByText(app.t('backup.setupPending')).scrollIntoViewIfNeeded();
+  await app.scrollToText('backup.setupPending');
   await app.captureScreen('setup-pending');
+});
+
+test('backup with pending records', async ({ app }) => {
+  await app.startWithEmptyLedger();
+  await app.saveSale('500');
+  await app.openTab('settings');
+  await signInToNewAccount(app);
+  await app.waitForText('backup.turnedOn');
+  await app.captureScreen('waiting');
+  await app.waitForText('backup.backedUp');
+
+  await app.page.route(RECORDS_URL, rejectUploadedTransactions);
+  await app.saveSale('800');
+  await app.openTab('settings');
+  await app.scrollToText('backup.rejected', { count: 1 });
+  await app.captureScreen('rejected');
+
+  await app.pressButton('restore.action');
+  await app.page.getByRole('radio', { name: app.t('restore.modes.replace') }).click();
+  await app.capturePages('replace-sheet');
+  await app.page.unroute(RECORDS_URL);
+  await app.pressButton('restore.action');
+  await app.scrollToText('restore.undoTitle');
+  await app.captureScreen('replaced');
+  await app.pressRow(app.t('restore.undoTitle'));
+  await app.waitForText('restore.undone');
+  await app.captureScreen('replace-undone');
 });
 
 test('backup file', async ({ app, sample }) => {
@@ -56,6 +102,9 @@ test('backup file', async ({ app, sample }) => {
   await app.openTab('settings');
   await app.pressRow(app.t('backupFile.subtitle'));
   await app.capturePages('introduction');
+  await app.pressButton('backupFile.save');
+  await app.waitForText('backupFile.empty');
+  await app.captureScreen('empty');
   await app.pickBackupFile(Buffer.from('not a backup'));
   await app.waitForText('backupFile.errors.foreign');
   await app.captureScreen('refused');

@@ -1,4 +1,5 @@
 import { test } from './support/fixtures';
+import { fulfillWithError } from './support/fulfillWithError';
 import { pauseRequests } from './support/pauseRequests';
 import { KOBO_PER_NAIRA } from '../../src/domain/money';
 
@@ -14,6 +15,15 @@ function replaceSecondDebt(page, { customerName, item, amount }) {
     const [first, second] = await response.json();
     await route.fulfill({ response, json: [first, { ...second, ...fields }] });
   });
+}
+
+async function addCustomer(app, name, phone) {
+  await app.pressButton('customers.add');
+  await app.fillField('customers.name', name);
+  await app.fillField('customers.optionalPhone', phone);
+  await app.pressButton('common.save');
+  await app.waitForText('customers.noRecordsMessage');
+  await app.goBack();
 }
 
 test('bot', async ({ app, sample }) => {
@@ -54,4 +64,31 @@ test('bot', async ({ app, sample }) => {
   await app.captureScreen('error');
   await app.setOffline(true);
   await app.captureScreen('offline');
+});
+
+test('bot conflicts', async ({ app, sample }) => {
+  const openBot = () => app.pressRow(app.t('bot.title'));
+  await replaceSecondDebt(app.page, sample);
+  await app.startWithEmptyLedger();
+  await app.openTab('customers');
+  await addCustomer(app, sample.customerName, '08030001111');
+  await addCustomer(app, sample.customerName, '08030002222');
+  await app.openTab('settings');
+  await openBot();
+  await app.fillField('bot.codeLabel', DEMO_LINK_CODE);
+  await app.pressButton('bot.link');
+  await app.scrollToText('bot.pickCustomer');
+  await app.captureScreen('ambiguous-customer');
+  await app.pressButton('bot.options', { name: sample.customerName });
+  await app.capturePages('candidates-sheet');
+  await app.closeSheet();
+  await app.goBack();
+  await app.captureLoadingAndError('debts', openBot);
+
+  await app.page.route(DEBTS_URL, (route) =>
+    fulfillWithError(route, 401, { code: 'invalid_bot_token' }),
+  );
+  await openBot();
+  await app.waitForText('apiErrors.invalid_bot_token');
+  await app.captureScreen('link-revoked');
 });

@@ -13,6 +13,8 @@ test('empty', async ({ app, sample }) => {
     await app.openTab(tab);
     await app.capturePages(tab);
   }
+  await app.pressButton('reports.week.previous');
+  await app.captureScreen('past-report');
 
   await app.openTab('settings');
   await app.pressButton('csvExport.title');

@@ -34,4 +34,9 @@ test('entry', async ({ app, sample }) => {
   await app.closeSheet();
   await app.pressButton('credit.promisedDate');
   await app.captureScreen('due-date-sheet');
+  await app.pressButton('credit.inOneWeek');
+  await app.pressButton('credit.paidNow');
+  await app.pressKeys(['5', '000']);
+  await app.pressButton('common.done');
+  await app.captureScreen('credit-terms');
 });

@@ -33,8 +33,16 @@ test('payments', async ({ app, sample }) => {
   await app.goBack();
 
   await app.pressRow(sample.item);
+  await app.pressButton('common.edit');
+  await app.pressKeys('5');
+  await app.pressButton('entry.saveAmount', { amount: '₦5' });
+  await app.waitForText('transaction.confirmEdit');
+  await app.capturePages('edit-overpayment-sheet');
+  await app.closeSheet();
+  await app.goBack();
+  await app.pressButton('common.discard');
   await app.pressButton('common.delete');
-  await app.capturePages('overpayment-sheet');
+  await app.capturePages('delete-overpayment-sheet');
   await app.pressButton('common.delete');
   await app.waitForText('ledger.actions.refund');
   await app.captureScreen('overpaid-customer');

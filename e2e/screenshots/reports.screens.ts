@@ -9,6 +9,12 @@ test('reports', async ({ app }) => {
     await app.captureScreen(period);
   }
   await app.chooseOption('reports.week.name');
+  await app.pressButton('reports.week.previous');
+  await app.captureScreen('previous-week');
+  await app.pressRow(app.t('dates.weekdays.1'));
+  await app.captureScreen('records-of-a-bar');
+  await app.goBack();
+  await app.pressButton('reports.week.next');
   await app.waitForText('reports.week.currentNet');
   await app.capturePages('week');
 

@@ -1,29 +1,73 @@
 import { test } from './support/fixtures';
 
-test('voice', async ({ app }) => {
-  const recordButton = app.getControl(app.t('voice.record'));
-  await app.startWithEmptyLedger();
-  await app.pressButton('ledger.actions.sale');
-  await app.pressKeys('500');
+/** Long enough to count as a press, and too short for a voice note. */
+const tapRecordButton = (app) => app.getControl(app.t('voice.record')).click({ delay: 100 });
 
-  // Granting an empty list denies every permission.
-  await app.page.context().grantPermissions([]);
-  await recordButton.click({ delay: 100 });
-  await app.waitForText('voice.denied');
-  await app.captureScreen('denied');
-
+/** Holds the microphone until the meter shows two seconds, and captures the screen meanwhile. */
+async function captureRecording(app) {
   await app.page.context().grantPermissions(['microphone']);
-  await recordButton.hover();
+  await app.getControl(app.t('voice.record')).hover();
   await app.page.mouse.down();
   await app.page.getByText(/^0:(?!0[01])\d\d \/ 1:00/).waitFor();
   await app.captureScreen('recording');
   await app.page.mouse.up();
-  await app.waitForText('voice.title');
+  await app.getControl(app.t('voice.play')).waitFor();
+}
+
+async function captureDenial(app) {
+  // Granting an empty list denies every permission.
+  await app.page.context().grantPermissions([]);
+  await tapRecordButton(app);
+  await app.waitForText('voice.denied');
+  await app.captureScreen('denied');
+}
+
+/** Runs in the page. */
+async function corruptVoiceFiles() {
+  const cache = await caches.open('voice');
+  for (const request of await cache.keys()) await cache.put(request, new Response('not audio'));
+}
+
+test('voice on the form', async ({ app }) => {
+  await app.startWithEmptyLedger();
+  await app.pressButton('ledger.actions.sale');
+  await app.pressKeys('500');
+  await captureDenial(app);
+  await captureRecording(app);
   await app.captureScreen('recorded');
 
-  await app.pressButton('entry.saveAmount', { amount: '₦500' });
+  await app.pressButton('voice.delete');
+  await tapRecordButton(app);
+  await app.waitForText('voice.tooShort');
+  await app.captureScreen('too-short');
+
+  await app.page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('microphone in use'));
+  });
+  await tapRecordButton(app);
+  await app.waitForText('voice.recordFailed');
+  await app.captureScreen('error');
+});
+
+test('voice on a record', async ({ app }) => {
+  await app.startWithEmptyLedger();
+  await app.saveSale('500');
   await app.pressRow('+₦500');
-  await app.capturePages('record');
+  await captureDenial(app);
+  await captureRecording(app);
+  await app.pressButton('voice.play');
+  await app.captureScreen('playing');
   await app.pressButton('voice.delete');
   await app.captureScreen('delete-sheet');
+  await app.closeSheet();
+
+  await app.page.evaluate(corruptVoiceFiles);
+  await app.pressButton('voice.play');
+  await app.scrollToText('voice.playFailed');
+  await app.captureScreen('playback-error');
+
+  await app.page.evaluate(() => caches.delete('voice'));
+  await app.pressButton('common.retry');
+  await app.scrollToText('voice.unavailable');
+  await app.captureScreen('unavailable');
 });

@@ -32,10 +32,18 @@ export function createScreenshotPage(page, { language, sample, outputDirectory }
   const openTab = (name) => app.openTab(t(`tabs.${name}`));
   const goBack = () => pressButton('common.back');
   const waitForToastToHide = () => app.getToast().waitFor({ state: 'hidden' });
+  const setSqliteMode = (mode) => page.evaluate((value) => window.setSqliteMode(value), mode);
+
+  function findText(key, values?) {
+    return page.getByText(t(key, values)).filter({ visible: true }).first();
+  }
 
   function waitForText(key, values?) {
-    const matches = page.getByText(t(key, values)).filter({ visible: true });
-    return matches.first().waitFor({ timeout: LOAD_TIMEOUT_MS });
+    return findText(key, values).waitFor({ timeout: LOAD_TIMEOUT_MS });
+  }
+
+  function scrollToText(key, values?) {
+    return findText(key, values).scrollIntoViewIfNeeded({ timeout: LOAD_TIMEOUT_MS });
   }
 
   async function captureLoadingScreen(name) {
@@ -60,11 +68,32 @@ export function createScreenshotPage(page, { language, sample, outputDirectory }
     }
   }
 
+  /** Opens a screen while SQLite is paused, then fails its read, and goes back. */
+  async function captureLoadingAndError(name, openScreen) {
+    await setSqliteMode('paused');
+    await openScreen();
+    await captureLoadingScreen(`${name}-loading`);
+    await setSqliteMode('failing');
+    await scrollToText('common.retry');
+    await captureScreen(`${name}-error`);
+    await setSqliteMode('normal');
+    await goBack();
+  }
+
   async function pickBackupFile(buffer) {
     const fileChooser = page.waitForEvent('filechooser');
     await pressButton('backupFile.restore');
     const file = { name: 'sample.jarabook', mimeType: 'application/octet-stream', buffer };
     await (await fileChooser).setFiles(file);
+  }
+
+  /** Starts on any tab and ends on Home. `digits` is an amount below ₦1,000. */
+  async function saveSale(digits) {
+    await openTab('home');
+    await pressButton('ledger.actions.sale');
+    await app.pressKeys(digits);
+    await pressButton('entry.saveAmount', { amount: `₦${digits}` });
+    await waitForText('entry.saved.sale', { amount: `₦${digits}` });
   }
 
   const startWithEmptyLedger = () => pressRow(t('language.name'));
@@ -89,10 +118,14 @@ export function createScreenshotPage(page, { language, sample, outputDirectory }
     openTab,
     goBack,
     waitForText,
+    scrollToText,
+    setSqliteMode,
     waitForToastToHide,
     captureScreen,
     captureLoadingScreen,
+    captureLoadingAndError,
     capturePages,
+    saveSale,
     pickBackupFile,
     startWithEmptyLedger,
     startWithSampleLedger,
@@ -101,6 +134,5 @@ export function createScreenshotPage(page, { language, sample, outputDirectory }
     /** Escape stands in for Android's back button. */
     closeSheet: () => page.keyboard.press('Escape'),
     setOffline: (isOffline) => page.context().setOffline(isOffline),
-    setSqliteMode: (mode) => page.evaluate((value) => window.setSqliteMode(value), mode),
   };
 }
