@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   getDayRange,
@@ -12,6 +11,7 @@ import { useFirstOccurrence } from '../../hooks/useFirstOccurrence';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../providers/TodayProvider';
 import { Chip } from '../ui/Chip';
+import { ChipGroup } from '../ui/ChipGroup';
 import { DateChip } from '../ui/DateChip';
 import { DetailRow } from '../ui/DetailRow';
 import { ListCard } from '../ui/ListCard';
@@ -31,7 +31,8 @@ export function DateRangeFields({ range, onChange, customerId }: Props) {
   const today = useToday();
   const { data: firstOccurredAt } = useFirstOccurrence(customerId);
   const firstDay = range?.start ?? firstOccurredAt ?? today;
-  const lastDay = range ? getLastDay(range) : today;
+  // The range of a current report ends after today, on a day that cannot be picked.
+  const lastDay = range ? Math.min(getLastDay(range), today) : today;
   const maximum = getDayRange(today).end - 1;
   const presets = [
     ...RANGE_PRESETS.map((name) => ({ name, value: getPresetRange(name, today) })),
@@ -40,17 +41,17 @@ export function DateRangeFields({ range, onChange, customerId }: Props) {
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-x-1.5 gap-y-3 py-1.5">
+      <ChipGroup>
         {presets.map(({ name, value }) => (
           <Chip
             key={name}
             role="radio"
             label={t(`dates.${name}`)}
-            isSelected={value?.start === range?.start && value?.end === range?.end}
+            isSelected={value?.start === range?.start && lastDay === today}
             onPress={() => onChange(value)}
           />
         ))}
-      </View>
+      </ChipGroup>
       <ListCard isOutlined>
         <DetailRow label={t('dates.from')}>
           <DateChip
@@ -64,7 +65,7 @@ export function DateRangeFields({ range, onChange, customerId }: Props) {
           <DateChip
             title={t('dates.to')}
             label={formatDay(lastDay)}
-            request={{ mode: 'date', value: Math.min(lastDay, today), maximum }}
+            request={{ mode: 'date', value: lastDay, maximum }}
             onChange={(day) => onChange(getDayRange(Math.min(day, firstDay), day))}
           />
         </DetailRow>
