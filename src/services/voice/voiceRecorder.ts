@@ -39,9 +39,9 @@ export function createVoiceRecorder(
 
   async function startRecording() {
     if (session !== null) return;
-    // The prompt takes the finger off the button, so this press only asks.
+    // The permission prompt cancels the press, so this press only requests the permission.
     if (!(await microphone.hasPermission())) {
-      store.setState({ notice: (await microphone.requestPermission()) ? 'granted' : 'denied' });
+      showNotice((await microphone.requestPermission()) ? 'granted' : 'denied');
       return;
     }
     haptics.playEffect('light');
@@ -84,6 +84,7 @@ export function createVoiceRecorder(
   }
 
   function showNotice(notice: RecorderState['notice']) {
+    if (notice !== 'granted') haptics.playEffect('error');
     store.setState({ ...IDLE_STATE, notice });
   }
 
