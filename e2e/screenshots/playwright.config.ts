@@ -16,6 +16,8 @@ export default defineConfig({
   // Not `.spec.ts`, so that the browser tests leave these files out.
   testMatch: '*.screens.ts',
   globalSetup: '../support/buildBundles.ts',
+  // A scenario is often idle, waiting for a toast to hide or a screen to settle.
+  workers: 3,
   timeout: 240_000,
   use: {
     ...baseConfig.use,

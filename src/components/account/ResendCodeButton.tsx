@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatDuration } from '../../domain/voiceNotes';
 import { useAction } from '../../hooks/useAction';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useRuntime } from '../../providers/runtime';
@@ -27,10 +28,9 @@ export function ResendCodeButton({ phone, initialSeconds, onSent }: Props) {
   if (remainingSeconds === 0) {
     return <Button variant="outline" label={t('signIn.resend')} isBusy={isRunning} onPress={run} />;
   }
-  const seconds = String(remainingSeconds % 60).padStart(2, '0');
   return (
     <NumericText variant="small" weight="regular" color="secondary" className="text-center">
-      {t('signIn.resendIn', { time: `${Math.floor(remainingSeconds / 60)}:${seconds}` })}
+      {t('signIn.resendIn', { time: formatDuration(remainingSeconds * 1000) })}
     </NumericText>
   );
 }

@@ -24,7 +24,10 @@ export function BackupStatusButton() {
     <View>
       <IconButton icon={icon} label={title} onPress={openBackup} />
       {expectsBackups && count > 0 && (
-        <View aria-hidden className="pointer-events-none absolute -right-2 -top-2 w-16 items-end">
+        <View
+          aria-hidden
+          className="pointer-events-none absolute -right-2 bottom-[30px] w-16 items-end"
+        >
           <Badge tone={tone} label={count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : `${count}`} />
         </View>
       )}

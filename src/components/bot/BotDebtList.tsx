@@ -9,6 +9,7 @@ import type { BotDebt } from '../../domain/bot/debts';
 import type { Customer } from '../../domain/records';
 import type { BotRefreshQuery } from '../../hooks/botQueries';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { BottomBar } from '../ui/BottomBar';
 import { Button } from '../ui/Button';
 import { CardSegment } from '../ui/CardSegment';
@@ -25,6 +26,7 @@ interface Props {
 export function BotDebtList({ debts, customers, refreshQuery }: Props) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
+  const isNarrowScreen = useIsNarrowScreen();
   const { plan, checkedDebts, toggleDebt, toggleAllDebts, openOptions, importDebts, isImporting } =
     useBotImport(debts, customers);
   if (plan.length === 0) return <NoBotDebtsView refreshQuery={refreshQuery} />;
@@ -60,7 +62,7 @@ export function BotDebtList({ debts, customers, refreshQuery }: Props) {
       />
       <BottomBar>
         <Button
-          icon="download-outline"
+          icon={isNarrowScreen ? undefined : 'download-outline'}
           label={
             checkedCount > 0
               ? t('bot.importChecked', { count: checkedCount, amount: formatAmount(checkedKobo) })

@@ -9,6 +9,7 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { joinDetails } from '../ui/joinDetails';
+import { MAX_SUBTITLE_FONT_SCALE, MAX_TITLE_FONT_SCALE } from '../ui/ListRow';
 import { NumericText } from '../ui/NumericText';
 
 function describeMatch(t: TFunction, { debt, customer }: PlannedDebt): string {
@@ -44,16 +45,25 @@ export function BotDebtRow({ planned, onToggle, onOpenOptions }: Props) {
           size={26}
         />
         <View className="flex-1">
-          <View className="flex-row flex-wrap justify-between gap-x-2">
-            <AppText weight="semibold" numberOfLines={2} className="shrink">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <AppText
+              weight="semibold"
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+              className="shrink"
+            >
               {debt.customerName}
             </AppText>
             <NumericText color="warning">{formatAmount(debt.amount)}</NumericText>
           </View>
-          <AppText variant="caption" color="hint">
+          <AppText variant="caption" color="hint" maxFontSizeMultiplier={MAX_SUBTITLE_FONT_SCALE}>
             {joinDetails([debt.note, formatDay(debt.createdAt)])}
           </AppText>
-          <AppText variant="caption" weight="semibold" color={customer ? 'secondary' : 'negative'}>
+          <AppText
+            variant="caption"
+            weight="semibold"
+            color={customer ? 'secondary' : 'negative'}
+            maxFontSizeMultiplier={MAX_SUBTITLE_FONT_SCALE}
+          >
             {describeMatch(t, planned)}
           </AppText>
         </View>

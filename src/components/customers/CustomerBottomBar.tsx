@@ -8,7 +8,7 @@ import { KIND_APPEARANCES } from '../transactions/kindAppearances';
 import { BottomBar } from '../ui/BottomBar';
 import { Button } from '../ui/Button';
 
-/** The buttons never stack, because a toast's Undo would then lie over the upper one. */
+/** The buttons never stack, because a toast's Undo would then overlap the upper one. */
 export function CustomerBottomBar({ customer: { id, name, balance } }: { customer: Customer }) {
   const navigation = useNavigation();
   const settlementKind = balance > 0 ? 'payment' : 'refund';

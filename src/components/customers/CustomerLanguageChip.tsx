@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LANGUAGES, type Language } from '../../domain/languages';
-import { ChipFace } from '../ui/Chip';
+import { ChipContent } from '../ui/Chip';
 import { createOptions } from '../ui/options';
 import { Select } from '../ui/Select';
 
@@ -22,7 +22,7 @@ export function CustomerLanguageChip({ value, onChange }: Props) {
       onChange={onChange}
     >
       <View className="py-1.5">
-        <ChipFace icon="language" label={getLanguageName(value)} trailingIcon="chevron-down" />
+        <ChipContent icon="language" label={getLanguageName(value)} trailingIcon="chevron-down" />
       </View>
     </Select>
   );

@@ -13,7 +13,6 @@ import { useToday } from '../../providers/TodayProvider';
 import { saveDueDate } from '../../services/customers/saveCustomer';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
-import { HeaderCaption } from '../ui/ScreenHeader';
 import { useOpenSheet } from '../ui/SheetProvider';
 
 export function DueDateButton({ customer }: { customer: Customer }) {
@@ -37,7 +36,9 @@ export function DueDateButton({ customer }: { customer: Customer }) {
       onPress={() => editDueDate()}
       className="min-h-12 max-w-[45%] items-start justify-center rounded-field bg-black/20 px-3 py-2 active:opacity-70"
     >
-      <HeaderCaption>{t('credit.promisedDate')}</HeaderCaption>
+      <AppText variant="caption" weight="medium" color="inverse" maxFontSizeMultiplier={1.2}>
+        {t('credit.promisedDate')}
+      </AppText>
       <AppText variant="small" weight="semibold" color="inverse" maxFontSizeMultiplier={1.2}>
         {dueDate === null ? t('credit.setDate') : formatDay(parseIsoDate(dueDate))}
       </AppText>

@@ -1,12 +1,12 @@
 import { addDays } from 'date-fns/addDays';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { formatIsoDate, parseIsoDate } from '../../domain/dates';
 import { useToday } from '../../providers/TodayProvider';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
+import { ChipGroup } from '../ui/ChipGroup';
 import { DateChip } from '../ui/DateChip';
 import { Sheet } from '../ui/Sheet';
 
@@ -29,7 +29,7 @@ export function DueDateSheet({ dueDate, onDone }: Props) {
 
   return (
     <Sheet title={t('credit.promisedDate')} message={t('credit.promisedDateMessage')}>
-      <View className="flex-row flex-wrap gap-x-2 gap-y-3 py-1.5">
+      <ChipGroup>
         {shortcuts.map(({ label, day }) => (
           <Chip key={label} label={label} onPress={() => onDone(formatIsoDate(day.getTime()))} />
         ))}
@@ -39,7 +39,7 @@ export function DueDateSheet({ dueDate, onDone }: Props) {
           request={{ mode: 'date', value: initialDay, minimum: today }}
           onChange={(day) => onDone(formatIsoDate(day))}
         />
-      </View>
+      </ChipGroup>
       {dueDate !== null && (
         <Button variant="outline" label={t('common.remove')} onPress={() => onDone(null)} />
       )}

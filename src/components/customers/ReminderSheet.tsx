@@ -78,7 +78,6 @@ export function ReminderSheet({ details, onDone }: Props) {
       <TextField
         isLabelHidden
         multiline
-        numberOfLines={8}
         label={t('reminder.message')}
         value={text}
         onChangeText={(editedText) => setEditedTexts({ ...editedTexts, [variantKey]: editedText })}

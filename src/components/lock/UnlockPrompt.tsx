@@ -16,7 +16,7 @@ export function UnlockPrompt({ onUnlock }: { onUnlock: () => void }) {
 
   const { mutate: requestUnlock, status } = useMutation({
     mutationFn: () => screenLock.verifyOwner(t('lock.prompt')),
-    // A phone whose screen lock was removed cannot verify anyone, and must not keep her out.
+    // `unavailable` also unlocks, because a phone without a screen lock cannot verify anyone.
     onSuccess: (verification) => {
       if (verification !== 'refused') onUnlock();
     },

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
 import { describeRefusal } from './describeRefusal';
 import { PayerSheet } from './PayerSheet';
@@ -14,6 +14,7 @@ import {
 import type { Customer } from '../../domain/records';
 import { useAction } from '../../hooks/useAction';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { RootStackParamList } from '../../navigation/routes';
 import { useRuntime } from '../../providers/runtime';
 import { useOpenSheet } from '../ui/SheetProvider';
@@ -29,12 +30,14 @@ interface Props {
   onPayment: (params: PaymentParams) => void;
 }
 
-/** The quick note field. Suggest hands on what the note says, or shows why it cannot. */
+/** The quick note field. Suggest parses `text` and calls `onEntry` or `onPayment`, or shows an error. */
 export function NoteBar({ text, onChangeText, onEntry, onPayment }: Props) {
   const { t } = useTranslation();
   const { database, haptics } = useRuntime();
   const openSheet = useOpenSheet();
   const { hideToast } = useFeedback();
+  const isNarrowScreen = useIsNarrowScreen();
+  const hasLargeFont = useWindowDimensions().fontScale > 1;
   const [refusal, setRefusal] = useState<NoteRefusal>();
 
   async function suggestPayment({ amountKobo, paymentMethod, payers }: PaymentSuggestion) {
@@ -52,7 +55,7 @@ export function NoteBar({ text, onChangeText, onEntry, onPayment }: Props) {
     });
   }
 
-  const { run: suggest } = useAction(async () => {
+  const { run: suggestRecord } = useAction(async () => {
     const suggestion = suggestFromNote(text, await database.read(selectCustomers));
     if (suggestion.kind === 'refusal') {
       // On a short screen, the previous save's toast would cover the message.
@@ -78,15 +81,15 @@ export function NoteBar({ text, onChangeText, onEntry, onPayment }: Props) {
     <TextField
       isLabelHidden
       label={t('notes.label')}
-      placeholder={t('notes.example')}
-      icon="create-outline"
+      placeholder={t(isNarrowScreen && hasLargeFont ? 'notes.shortExample' : 'notes.example')}
+      icon={isNarrowScreen ? undefined : 'create-outline'}
       autoCorrect={false}
       enterKeyHint="go"
       value={text}
       onChangeText={handleChangeText}
-      onSubmitEditing={() => suggest()}
+      onSubmitEditing={() => suggestRecord()}
       errorMessage={refusal && describeRefusal(t, refusal)}
-      trailing={<TextButton label={t('notes.suggest')} onPress={suggest} />}
+      trailing={<TextButton label={t('notes.suggest')} onPress={suggestRecord} />}
     />
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { NotificationToggle } from './NotificationToggle';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { useSetting } from '../../providers/SettingsProvider';
-import { ChipFace } from '../ui/Chip';
+import { ChipContent } from '../ui/Chip';
 import { DetailRow } from '../ui/DetailRow';
 import { ListCard } from '../ui/ListCard';
 import { Select } from '../ui/Select';
@@ -31,7 +31,7 @@ export function DebtAlertsCard() {
         onChange={(count) => updateSettings({ debtAlertDays: Number(count) })}
       >
         <DetailRow label={label}>
-          <ChipFace label={formatDayCount(debtAlertDays)} trailingIcon="chevron-down" />
+          <ChipContent label={formatDayCount(debtAlertDays)} trailingIcon="chevron-down" />
         </DetailRow>
       </Select>
     </ListCard>

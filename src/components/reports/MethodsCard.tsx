@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { ReportSection } from './ReportSection';
 import type { MethodTotals } from '../../domain/reports/report';
 import { useFormatters } from '../../hooks/useFormatters';
+import { AppText } from '../ui/AppText';
 import { IconTile } from '../ui/IconTile';
-import { ListRow } from '../ui/ListRow';
+import { MAX_TITLE_FONT_SCALE } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { NumericText } from '../ui/NumericText';
 
@@ -22,17 +23,8 @@ export function MethodsCard({ methods }: { methods: MethodTotals[] }) {
 
   return (
     <ReportSection title={t('reports.methodsTitle')}>
-      {methods.map(({ method, inKobo, outKobo, netKobo }) => (
-        <ListRow
-          key={method}
-          leading={<IconTile {...METHOD_TILES[method]} />}
-          title={t(`ledger.methods.${method}`)}
-          subtitle={[
-            `${t('ledger.in')} ${formatAmount(inKobo)}`,
-            `${t('ledger.out')} ${formatAmount(outKobo)}`,
-          ].join('\n')}
-          value={<NumericText>{formatAmount(netKobo)}</NumericText>}
-        />
+      {methods.map((totals) => (
+        <MethodRow key={totals.method} {...totals} />
       ))}
       {cashKobo !== 0 && (
         <View className="px-3.5 pb-1.5 pt-0.5">
@@ -46,5 +38,36 @@ export function MethodsCard({ methods }: { methods: MethodTotals[] }) {
         </View>
       )}
     </ReportSection>
+  );
+}
+
+function MethodRow({ method, inKobo, outKobo, netKobo }: MethodTotals) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+
+  return (
+    <View className="flex-row items-center gap-3 px-3.5 py-2.5">
+      <IconTile {...METHOD_TILES[method]} />
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <AppText weight="semibold" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+            {t(`ledger.methods.${method}`)}
+          </AppText>
+          <NumericText>{formatAmount(netKobo)}</NumericText>
+        </View>
+        <View className="flex-row flex-wrap gap-x-3">
+          <NumericText
+            variant="caption"
+            weight="regular"
+            color="hint"
+          >{`${t('ledger.in')} ${formatAmount(inKobo)}`}</NumericText>
+          <NumericText
+            variant="caption"
+            weight="regular"
+            color="hint"
+          >{`${t('ledger.out')} ${formatAmount(outKobo)}`}</NumericText>
+        </View>
+      </View>
+    </View>
   );
 }

@@ -6,6 +6,7 @@ import { ReportChart } from './ReportChart';
 import { ReportFigure } from './ReportFigure';
 import type { DateRange } from '../../domain/dates';
 import type { Report } from '../../domain/reports/report';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { TotalsBadges } from '../history/TotalsBadges';
 import { Card } from '../ui/Card';
 
@@ -16,11 +17,13 @@ interface Props {
 
 export function NetCard({ report, onSelectRange }: Props) {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const { period, isCurrent, totals } = report;
 
   return (
-    <Card className="gap-2 py-3">
-      <View className="px-3.5">
+    // At 320 dp, seven columns of 44 dp need the whole width of the screen.
+    <Card isFullWidth={isNarrowScreen} className="gap-2 py-3">
+      <View className={isNarrowScreen ? 'px-4' : 'px-3.5'}>
         <ReportFigure
           variant="figure"
           label={t(isCurrent ? `reports.${period}.currentNet` : 'reports.net')}

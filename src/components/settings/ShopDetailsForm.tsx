@@ -68,8 +68,8 @@ export function ShopDetailsForm({ profile, onSaved }: Props) {
           name="paymentInstructions"
           label={t('shop.howToPay')}
           hint={t('shop.howToPayHint')}
+          icon="card-outline"
           multiline
-          numberOfLines={4}
           submitBehavior="blurAndSubmit"
         />
       </ScrollBody>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { THEME_PREFERENCES } from '../../domain/settings';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { useSetting } from '../../providers/SettingsProvider';
+import { ChipGroup } from '../ui/ChipGroup';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { OptionChips } from '../ui/OptionChips';
@@ -15,12 +16,14 @@ export function ThemeSetting() {
   return (
     <View>
       <ListRow leading={<IconTile icon="contrast" />} title={t('settings.theme')} />
-      <View role="radiogroup" className="flex-row flex-wrap gap-x-2 gap-y-3 px-3.5 pb-3.5">
-        <OptionChips
-          options={createOptions(THEME_PREFERENCES, (theme) => t(`settings.themes.${theme}`))}
-          value={useSetting('theme')}
-          onChange={(theme) => updateSettings({ theme })}
-        />
+      <View role="radiogroup" className="-mt-1.5 px-3.5 pb-2">
+        <ChipGroup>
+          <OptionChips
+            options={createOptions(THEME_PREFERENCES, (theme) => t(`settings.themes.${theme}`))}
+            value={useSetting('theme')}
+            onChange={(theme) => updateSettings({ theme })}
+          />
+        </ChipGroup>
       </View>
     </View>
   );

@@ -6,7 +6,7 @@ import type { AmountFormValues } from '../../domain/amountInput';
 import { createPresetAmount } from '../../domain/calculator';
 import { formatNaira, KOBO_PER_NAIRA } from '../../domain/money';
 import { Chip } from '../ui/Chip';
-import { ChipRow } from '../ui/ChipRow';
+import { ChipGroup } from '../ui/ChipGroup';
 
 export function AmountShortcutChips({ limitKobo }: { limitKobo: number }) {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function AmountShortcutChips({ limitKobo }: { limitKobo: number }) {
 
   return (
     <View className="-mb-1.5">
-      <ChipRow>
+      <ChipGroup>
         {shortcuts
           .filter(({ amountKobo }) => amountKobo > 0)
           .map(({ labelKey, amountKobo }) => (
@@ -33,7 +33,7 @@ export function AmountShortcutChips({ limitKobo }: { limitKobo: number }) {
               onPress={() => setAmount(amountKobo)}
             />
           ))}
-      </ChipRow>
+      </ChipGroup>
     </View>
   );
 }

@@ -21,6 +21,7 @@ import { DiscardGuard } from '../ui/DiscardGuard';
 import { ScreenHeader } from '../ui/ScreenHeader';
 
 export interface SettlementFormProps {
+  title: string;
   kind: SettlementKind;
   customer: Customer;
   /** The stored row, when it is being edited. */
@@ -34,7 +35,7 @@ export interface SettlementFormProps {
 }
 
 export function SettlementForm(props: SettlementFormProps) {
-  const { kind, customer, previous, onChangeCustomer, onSave } = props;
+  const { title, kind, customer, previous, onChangeCustomer, onSave } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const limitKobo = getSettlementLimit(kind, customer, previous);
@@ -59,12 +60,7 @@ export function SettlementForm(props: SettlementFormProps) {
     <FormProvider {...form}>
       <DiscardGuard subscribe={form.subscribe} isSaved={isSaved} />
       <AmountFormLayout
-        header={
-          <ScreenHeader
-            title={previous ? t('entry.titles.edit') : t(`ledger.actions.${kind}`)}
-            onBack={navigation.goBack}
-          />
-        }
+        header={<ScreenHeader title={title} onBack={navigation.goBack} />}
         aboveAmount={<SettlementCustomerCard customer={customer} onPress={onChangeCustomer} />}
         tone={tone}
         isFromNote={props.isFromNote}

@@ -15,7 +15,6 @@ import { RecorderNotice } from '../voice/RecorderNotice';
 import { RecordingMeter } from '../voice/RecordingMeter';
 
 export function AddVoiceNoteCard({ transactionId }: { transactionId: string }) {
-  const { t } = useTranslation();
   const runtime = useRuntime();
   const { showError } = useFeedback();
   const recorder = useVoiceRecorder(
@@ -26,25 +25,34 @@ export function AddVoiceNoteCard({ transactionId }: { transactionId: string }) {
     ),
   );
   const isRecording = useStore(recorder.store, (state) => state.isRecording);
+  const hasNotice = useStore(recorder.store, (state) => state.notice !== null);
 
   return (
-    <Card className="gap-2 px-3.5 py-3">
-      <RecorderNotice recorder={recorder} />
-      <View className="flex-row items-center gap-3">
-        {isRecording ? (
-          <RecordingMeter recorder={recorder} />
-        ) : (
-          <View className="flex-1">
-            <AppText variant="small" weight="medium">
-              {t('voice.title')}
-            </AppText>
-            <AppText variant="caption" color="hint">
-              {t('voice.holdHint')}
-            </AppText>
-          </View>
-        )}
-        <RecordButton recorder={recorder} />
-      </View>
+    // The notice is beside the microphone, so that it does not move the button from under the thumb.
+    <Card className="flex-row items-start gap-3 px-3.5 py-3">
+      {isRecording ? (
+        <RecordingMeter recorder={recorder} />
+      ) : (
+        <View className="min-h-12 flex-1 justify-center">
+          {hasNotice ? <RecorderNotice recorder={recorder} /> : <RecordingHint />}
+        </View>
+      )}
+      <RecordButton recorder={recorder} />
     </Card>
+  );
+}
+
+function RecordingHint() {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <AppText variant="small" weight="medium">
+        {t('voice.title')}
+      </AppText>
+      <AppText variant="caption" color="hint">
+        {t('voice.holdHint')}
+      </AppText>
+    </>
   );
 }

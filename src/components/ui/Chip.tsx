@@ -4,7 +4,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { joinDetails } from './joinDetails';
 
-interface FaceProps {
+interface ContentProps {
   label: string;
   caption?: string;
   icon?: IconName;
@@ -13,7 +13,13 @@ interface FaceProps {
 }
 
 /** A chip's appearance alone, for a control that handles the press itself. */
-export function ChipFace({ label, caption, icon, trailingIcon, isSelected = false }: FaceProps) {
+export function ChipContent({
+  label,
+  caption,
+  icon,
+  trailingIcon,
+  isSelected = false,
+}: ContentProps) {
   const color = isSelected ? 'brand' : 'primary';
   const colorClassName = isSelected ? 'border-brand bg-brand-tint' : 'border-border bg-surface';
   return (
@@ -34,24 +40,24 @@ export function ChipFace({ label, caption, icon, trailingIcon, isSelected = fals
   );
 }
 
-interface Props extends FaceProps {
+interface Props extends ContentProps {
   onPress: () => void;
   /** `radio` for one of several exclusive options. */
   role?: 'button' | 'radio';
   accessibilityLabel?: string;
 }
 
-export function Chip({ onPress, role = 'button', accessibilityLabel, ...faceProps }: Props) {
+export function Chip({ onPress, role = 'button', accessibilityLabel, ...contentProps }: Props) {
   return (
     <Pressable
       role={role}
-      aria-label={accessibilityLabel ?? joinDetails([faceProps.label, faceProps.caption])}
-      aria-checked={role === 'radio' ? faceProps.isSelected : undefined}
+      aria-label={accessibilityLabel ?? joinDetails([contentProps.label, contentProps.caption])}
+      aria-checked={role === 'radio' ? contentProps.isSelected : undefined}
       hitSlop={{ top: 6, bottom: 6, left: 4, right: 4 }}
       onPress={() => onPress()}
       className="active:opacity-60"
     >
-      <ChipFace {...faceProps} />
+      <ChipContent {...contentProps} />
     </Pressable>
   );
 }

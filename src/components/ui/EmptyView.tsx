@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { ButtonRow } from './ButtonRow';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { Tone } from '../../theme/tokens';
 
 interface Props extends PropsWithChildren {
@@ -16,9 +17,11 @@ interface Props extends PropsWithChildren {
 
 /** Says why there is nothing to show. Its children are the buttons for what to do next. */
 export function EmptyMessage({ title, message, icon, tone, children }: Props) {
+  const isShortScreen = useIsShortScreen();
+
   return (
     <View className="items-center gap-3">
-      {icon && <IconTile icon={icon} tone={tone} size="large" />}
+      {icon && <IconTile icon={icon} tone={tone} size={isShortScreen ? 'medium' : 'large'} />}
       <View className="gap-0.5">
         <AppText role="heading" variant="heading" weight="bold" className="text-center">
           {title}

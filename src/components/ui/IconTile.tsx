@@ -6,6 +6,7 @@ import type { Tone } from '../../theme/tokens';
 
 const SIZES = {
   regular: { className: 'h-10 w-10 rounded-field', iconSize: 20 },
+  medium: { className: 'h-14 w-14 rounded-card', iconSize: 28 },
   large: { className: 'h-[88px] w-[88px] rounded-sheet', iconSize: 44 },
 };
 

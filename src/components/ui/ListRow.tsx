@@ -8,6 +8,11 @@ import type { TextColor } from '../../theme/tokens';
 const ROW_CLASS_NAME = 'min-h-[60px] flex-row items-center gap-3 px-3.5 py-2.5';
 
 const COMPACT_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
+const MAX_LINE_COUNT = 3;
+
+/** Above this scale, a name of 14 letters is wider than a row at 320 dp and breaks mid-word. */
+export const MAX_TITLE_FONT_SCALE = 1.5;
+export const MAX_SUBTITLE_FONT_SCALE = 1.75;
 
 interface Props {
   title: string;
@@ -28,7 +33,7 @@ export function ListRow(props: Props) {
   const { fontScale } = useWindowDimensions();
   const textLimits = isCompact ? COMPACT_TEXT_PROPS : undefined;
   // A larger font needs more lines for the same words.
-  const scaleLineCount = (lineCount: number) => Math.ceil(lineCount * fontScale);
+  const maxLineCount = Math.ceil(MAX_LINE_COUNT * fontScale);
   const content = (
     <>
       {leading}
@@ -36,13 +41,20 @@ export function ListRow(props: Props) {
         <AppText
           weight="semibold"
           color={titleColor}
-          numberOfLines={scaleLineCount(2)}
+          numberOfLines={maxLineCount}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           {...textLimits}
         >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="hint" numberOfLines={scaleLineCount(3)} {...textLimits}>
+          <AppText
+            variant="caption"
+            color="hint"
+            numberOfLines={maxLineCount}
+            maxFontSizeMultiplier={MAX_SUBTITLE_FONT_SCALE}
+            {...textLimits}
+          >
             {subtitle}
           </AppText>
         ) : null}

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
@@ -8,17 +10,19 @@ interface Props {
   title: string;
   subtitle?: string;
   tone?: Tone;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
   /** Omitted inside a `Select`, which handles the press. */
   onPress?: () => void;
 }
 
-export function MenuRow({ icon, tone, ...rowProps }: Props) {
+export function MenuRow({ icon, tone, trailing, ...rowProps }: Props) {
   return (
     <ListRow
       {...rowProps}
       titleColor={tone === 'negative' ? tone : 'primary'}
       leading={<IconTile icon={icon} tone={tone} />}
-      trailing={<Icon name="chevron-forward" color="hint" size={16} />}
+      trailing={trailing ?? <Icon name="chevron-forward" color="hint" size={16} />}
     />
   );
 }

@@ -15,7 +15,13 @@ export function Notice({ message, icon = 'warning', tone = 'warning' }: Props) {
   return (
     <View className={`flex-row items-center gap-3 rounded-field p-3 ${TINT_CLASS_NAMES[tone]}`}>
       <Icon name={icon} color={tone} />
-      <AppText variant="small" weight="medium" color={tone} className="flex-1">
+      <AppText
+        variant="small"
+        weight="medium"
+        color={tone}
+        maxFontSizeMultiplier={1.75}
+        className="flex-1"
+      >
         {message}
       </AppText>
     </View>

@@ -26,10 +26,12 @@ export function QueryView<Data>(props: QueryViewProps<Data>) {
   ) : (
     <Skeleton />
   );
+  // An error keeps its top padding, which separates its icon from the content above.
+  const marginClassName = query.error ? '-mx-4 -mb-4' : '-m-4';
   return (
     <>
       {fallbackHeader}
-      {isInScrollBody ? <View className="-m-4 grow">{fallback}</View> : fallback}
+      {isInScrollBody ? <View className={`grow ${marginClassName}`}>{fallback}</View> : fallback}
     </>
   );
 }

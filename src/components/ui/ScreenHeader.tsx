@@ -8,8 +8,14 @@ import { Gradient } from './Gradient';
 import { IconButton } from './IconButton';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 
-/** A longer title, usually a name, is set smaller so that more of it fits on two lines. */
 const MAX_LARGE_TITLE_LENGTH = 24;
+const MAX_MEDIUM_TITLE_LENGTH = 40;
+
+/** A long title, usually a name, is set smaller so that all of it shows. */
+function getTitleVariant(title: string) {
+  if (title.length <= MAX_LARGE_TITLE_LENGTH) return 'title';
+  return title.length <= MAX_MEDIUM_TITLE_LENGTH ? 'body' : 'small';
+}
 
 interface Props extends PropsWithChildren {
   /** A string is shown as the heading. A control takes the heading's space. */
@@ -36,10 +42,10 @@ export function ScreenHeader({ title, subtitle, onBack, actions, children }: Pro
           {typeof title === 'string' ? (
             <AppText
               role="heading"
-              variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'body' : 'title'}
+              variant={getTitleVariant(title)}
               weight="bold"
               color="inverse"
-              numberOfLines={2}
+              numberOfLines={3}
               maxFontSizeMultiplier={1.2}
             >
               {title}

@@ -4,14 +4,19 @@ import { QueryView, type QueryViewProps } from './QueryView';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 
-/** A screen whose header depends on the data. Until that arrives, the header only goes back. */
-export function ScreenQueryView<Data>(props: Pick<QueryViewProps<Data>, 'query' | 'children'>) {
+interface Props<Data> extends Pick<QueryViewProps<Data>, 'query' | 'children'> {
+  /** The header's title in the loading and error states. */
+  fallbackTitle: string;
+}
+
+/** A screen whose header depends on the data, and so is rendered by `children`. */
+export function ScreenQueryView<Data>({ fallbackTitle, ...queryProps }: Props<Data>) {
   const navigation = useNavigation();
   return (
     <Screen>
       <QueryView
-        {...props}
-        fallbackHeader={<ScreenHeader title={null} onBack={navigation.goBack} />}
+        {...queryProps}
+        fallbackHeader={<ScreenHeader title={fallbackTitle} onBack={navigation.goBack} />}
       />
     </Screen>
   );

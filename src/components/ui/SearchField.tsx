@@ -10,6 +10,7 @@ interface Props {
   onChangeText: (text: string) => void;
 }
 
+/** For a screen's header. Its font scale is capped, so that the whole placeholder shows. */
 export function SearchField({ label, value, onChangeText }: Props) {
   const { t } = useTranslation();
   return (
@@ -21,6 +22,7 @@ export function SearchField({ label, value, onChangeText }: Props) {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      maxFontSizeMultiplier={1.2}
       value={value}
       onChangeText={onChangeText}
       trailing={

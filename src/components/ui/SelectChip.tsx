@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { ChipFace } from './Chip';
+import { ChipContent } from './Chip';
 import { Select, type SelectProps } from './Select';
 
 interface Props<Value extends string> extends SelectProps<Value> {
@@ -17,7 +17,7 @@ export function SelectChip<Value extends string>({ defaultValue, ...selectProps 
     <View className="-my-1.5">
       <Select {...selectProps}>
         <View className="py-1.5">
-          <ChipFace
+          <ChipContent
             label={chosenOption?.label ?? label}
             trailingIcon="chevron-down"
             isSelected={chosenOption !== undefined}

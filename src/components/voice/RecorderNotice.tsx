@@ -22,14 +22,20 @@ export function RecorderNotice({ recorder }: { recorder: VoiceRecorder }) {
     case 'granted':
     case 'tooShort':
       return (
-        <AppText aria-live="polite" variant="small" weight="semibold" color="brand">
+        <AppText
+          aria-live="polite"
+          variant="small"
+          weight="semibold"
+          color="brand"
+          maxFontSizeMultiplier={1.4}
+        >
           {t(`voice.${notice}`)}
         </AppText>
       );
     case 'denied':
       return (
-        <View className="flex-row items-center gap-3">
-          <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-end gap-x-3">
+          <View className="min-w-44 flex-1">
             <InlineError message={t('voice.denied')} />
           </View>
           <TextButton label={t('voice.allow')} onPress={openSettings} />

@@ -28,7 +28,12 @@ export function StoredVoiceNote({ id, onDelete }: Props) {
   return (
     <View className="flex-row items-center">
       <IconTile icon="mic-off" tone="warning" />
-      <AppText variant="small" color="secondary" className="ml-3 flex-1">
+      <AppText
+        variant="small"
+        color="secondary"
+        maxFontSizeMultiplier={1.4}
+        className="ml-3 flex-1"
+      >
         {t('voice.unavailable')}
       </AppText>
       <DeleteVoiceNoteButton onPress={onDelete} />

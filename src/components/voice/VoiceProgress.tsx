@@ -16,8 +16,8 @@ interface Props {
 export function VoiceProgress({ title, elapsedMs, totalMs, bar }: Props) {
   return (
     <View className="flex-1 gap-1 py-1">
-      <View className="flex-row items-center gap-2">
-        <AppText variant="small" weight="medium" maxFontSizeMultiplier={1.3} className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <AppText variant="small" weight="medium" maxFontSizeMultiplier={1.3}>
           {title}
         </AppText>
         <NumericText variant="small">

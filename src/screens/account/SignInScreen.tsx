@@ -12,7 +12,6 @@ import { ScrollBody } from '../../components/ui/ScrollBody';
 import { TextField } from '../../components/ui/TextField';
 import { phoneFormSchema } from '../../domain/signIn';
 import { useInlineAction } from '../../hooks/useInlineAction';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useGoogleSignIn } from '../../hooks/useSubmitCredentials';
 import { translateFieldError } from '../../i18n/errorMessages';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -27,7 +26,6 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>) 
   const { t } = useTranslation();
   const runtime = useRuntime();
   const language = useSetting('language') ?? undefined;
-  const isShortScreen = useIsShortScreen();
   const google = useGoogleSignIn(purpose);
   const form = useForm({ defaultValues: { phone: '' }, resolver: zodResolver(phoneFormSchema) });
   const { field, fieldState } = useController({ control: form.control, name: 'phone' });
@@ -56,7 +54,7 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>) 
       <ScrollBody>
         <View className="grow justify-center py-2">
           <EmptyMessage
-            icon={isShortScreen ? undefined : 'shield-checkmark'}
+            icon="shield-checkmark"
             title={t(isSignIn ? 'signIn.heading' : 'signIn.linkHeading')}
             message={t(isSignIn ? 'signIn.message' : 'signIn.linkMessage')}
           />

@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { CustomerBottomBar } from '../../components/customers/CustomerBottomBar';
 import { CustomerHeader } from '../../components/customers/CustomerHeader';
 import { CustomerLedger } from '../../components/customers/CustomerLedger';
@@ -6,8 +8,13 @@ import { useCustomer } from '../../hooks/customerQueries';
 import type { StackScreenProps } from '../../navigation/routes';
 
 export function CustomerDetailScreen({ route }: StackScreenProps<'CustomerDetail'>) {
+  const { t } = useTranslation();
+
   return (
-    <ScreenQueryView query={useCustomer(route.params.customerId)}>
+    <ScreenQueryView
+      fallbackTitle={t('transaction.customer')}
+      query={useCustomer(route.params.customerId)}
+    >
       {(customer) => (
         <>
           <CustomerHeader customer={customer} />

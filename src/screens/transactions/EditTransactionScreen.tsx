@@ -72,5 +72,9 @@ export function EditTransactionScreen({ navigation, route }: StackScreenProps<'E
     );
   }
 
-  return <ScreenQueryView query={useTransaction(transactionId)}>{renderForm}</ScreenQueryView>;
+  return (
+    <ScreenQueryView fallbackTitle={t('entry.titles.edit')} query={useTransaction(transactionId)}>
+      {renderForm}
+    </ScreenQueryView>
+  );
 }

@@ -19,8 +19,13 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { hasReceipt } from '../../services/receipts/composeReceipt';
 
 export function TransactionDetailScreen({ route }: StackScreenProps<'TransactionDetail'>) {
+  const { t } = useTranslation();
+
   return (
-    <ScreenQueryView query={useTransaction(route.params.transactionId)}>
+    <ScreenQueryView
+      fallbackTitle={t('transaction.title')}
+      query={useTransaction(route.params.transactionId)}
+    >
       {(transaction) => <TransactionDetail transaction={transaction} />}
     </ScreenQueryView>
   );
