@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +13,8 @@ interface Props {
   onPress: () => void;
 }
 
+const MemoizedButton = memo(Button);
+
 export function EntrySaveButton(buttonProps: Props) {
   const { t } = useTranslation();
   const amount = useWatch<AmountFormValues, 'amount'>({ name: 'amount' });
@@ -20,5 +23,6 @@ export function EntrySaveButton(buttonProps: Props) {
     amountKobo === undefined
       ? t('common.save')
       : t('entry.saveAmount', { amount: formatNaira(amountKobo) });
-  return <Button icon="checkmark" label={label} {...buttonProps} />;
+  // Deferred, so that a typed digit is drawn before the button's label follows it.
+  return <MemoizedButton icon="checkmark" label={useDeferredValue(label)} {...buttonProps} />;
 }
