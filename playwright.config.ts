@@ -48,11 +48,12 @@ export default defineConfig({
       env: { HOST: '127.0.0.1', PORT: SERVER_PORT, DATABASE_URL: databaseUrl.href },
     },
     {
-      command: `npm start -w dev -- --port ${APP_PORT}`,
+      command: `npm exec -w dev -- expo start --localhost --port ${APP_PORT}`,
       url: `http://localhost:${APP_PORT}/status`,
       timeout: 120_000,
       env: {
         EXPO_PUBLIC_API_URL: SERVER_URL,
+        EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
       },

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 
-test('the app lock keeps the book closed after a restart', async ({ app }) => {
+test('the app lock hides the ledger after a restart', async ({ app }) => {
   await app.openTab('Settings');
   app.page.once('dialog', (dialog) => dialog.accept());
   await app.pressControl('App lock', 'switch');

@@ -2,16 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { fetchSmsCode, generatePhone } from './support/developmentServer';
 import { expect, test } from './support/fixtures';
-
-async function chooseGoogleAccount(app, control, login) {
-  app.page.once('dialog', (dialog) => dialog.accept(login));
-  await app.pressControl(control);
-}
-
-async function openSignIn(app) {
-  await app.openTab('Settings');
-  await app.pressControl('Sign in to back up');
-}
+import { chooseGoogleAccount, signInByGoogle } from './support/googleSignIn';
+import { downloadSharedFile } from './support/sharedFiles';
 
 async function expectAdaToOwe(app, amount) {
   await app.openTab('Customers');
@@ -25,7 +17,8 @@ test('check 7: a new phone restores the backup', async ({ app, installApp }) => 
   await app.saveEntry('Money In', '5000');
   await app.saveEntry('Money Out', '1200');
   await app.saveEntry('Credit sale', '3000', 'Ada');
-  await openSignIn(app);
+  await app.openTab('Settings');
+  await app.pressControl('Sign in to back up');
   await app.typeText('Phone number', phone);
   await app.pressControl('Send code');
   await expect(app.getControl('6-digit code', 'textbox')).toBeVisible();
@@ -37,8 +30,7 @@ test('check 7: a new phone restores the backup', async ({ app, installApp }) => 
   await expect(app.page.getByText('Connected')).toBeVisible();
 
   const newApp = await installApp();
-  await openSignIn(newApp);
-  await chooseGoogleAccount(newApp, 'Continue with Google', login);
+  await signInByGoogle(newApp, login);
   await expect(newApp.page.getByRole('dialog')).toContainText('3 records and 1 customer');
   await newApp.pressControl('Restore');
 
@@ -48,8 +40,7 @@ test('check 7: a new phone restores the backup', async ({ app, installApp }) => 
 });
 
 test('check 8: Back up now changes nothing offline, and reconnecting backs up', async ({ app }) => {
-  await openSignIn(app);
-  await chooseGoogleAccount(app, 'Continue with Google', randomUUID());
+  await signInByGoogle(app, randomUUID());
   await expect(app.getControl('Back up now')).toBeVisible();
   await app.page.context().setOffline(true);
   await app.openTab('Home');
@@ -72,15 +63,14 @@ test('a backup file under another name restores without an account', async ({
   await app.saveEntry('Credit sale', '3000', 'Ada');
   await app.openTab('Settings');
   await app.pressControl(/^Backup file/);
-  const download = app.page.waitForEvent('download');
-  await app.pressControl('Save a backup file');
+  const filePath = await downloadSharedFile(app, 'Save a backup file');
 
   const newApp = await installApp();
   await newApp.openTab('Settings');
   await newApp.pressControl(/^Backup file/);
   const fileChooser = newApp.page.waitForEvent('filechooser');
   await newApp.pressControl('Restore from a file');
-  await (await fileChooser).setFiles(await (await download).path());
+  await (await fileChooser).setFiles(filePath);
   await newApp.pressControl('Restore');
 
   await expect(newApp.getToast()).toHaveText('Your records are back');

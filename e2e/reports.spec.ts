@@ -1,6 +1,5 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect, test } from './support/fixtures';
+import { readSharedText } from './support/sharedFiles';
 
 test('check 11: today’s export has a header and one row per transaction', async ({ app }) => {
   await app.saveEntry('Money In', '5000');
@@ -9,9 +8,7 @@ test('check 11: today’s export has a header and one row per transaction', asyn
   await app.pressControl('Export');
   await app.pressControl('Today', 'radio');
 
-  const downloadEvent = app.page.waitForEvent('download');
-  await app.pressControl('Share file');
-  const csv = await readFile(await (await downloadEvent).path(), 'utf8');
+  const csv = await readSharedText(app, 'Share file');
 
   expect(csv.trimEnd().split('\r\n')).toEqual([
     expect.stringMatching(/^\ufeffDate,Time,Type,Amount,In,Out,/),

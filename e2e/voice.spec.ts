@@ -2,17 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import config from '../playwright.config';
 import { expect, test } from './support/fixtures';
+import { signInByGoogle } from './support/googleSignIn';
 
 test.use({
   launchOptions: { ...config.use.launchOptions, args: ['--use-fake-device-for-media-stream'] },
 });
-
-async function signIn(app, login) {
-  app.page.once('dialog', (dialog) => dialog.accept(login));
-  await app.openTab('Settings');
-  await app.pressControl('Sign in to back up');
-  await app.pressControl('Continue with Google');
-}
 
 function readVoiceFiles(app) {
   return app.page.evaluate(async () => {
@@ -47,13 +41,13 @@ test('a recording survives backup, reinstall and restore', async ({ app, install
   await expect(app.page.getByText(/^0:(?!0[01])\d\d \/ 1:00/)).toBeVisible();
   await app.page.mouse.up();
   await app.pressControl(/^Save/);
-  await signIn(app, login);
+  await signInByGoogle(app, login);
   await app.pressControl('Back up now');
   await expect(app.page.getByText('Everything is backed up')).toBeVisible();
   const [expectedBytes] = await readVoiceFiles(app);
 
   const newApp = await installApp();
-  await signIn(newApp, login);
+  await signInByGoogle(newApp, login);
   await newApp.pressControl('Restore');
   await newApp.openTab('Home');
   await newApp.pressControl(/Voice note/);
