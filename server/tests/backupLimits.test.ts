@@ -114,14 +114,21 @@ describe('an account with 2,000,000 records', () => {
     return { client, stored, edited: { ...stored, amount: 500, updatedAt: LATER } };
   }
 
-  it('refuses a page with a new record, and names that record', async () => {
-    const { client, stored, edited } = await startWithFullAccount();
+  it('names the new record of a page that it refuses', async () => {
+    const { client, edited } = await startWithFullAccount();
     const customer = buildCustomer();
 
     const response = await uploadPage(client, { transactions: [edited], customers: [customer] });
 
     expectError(response, 409, 'record_quota_exceeded');
     expect(response.body.rejectedIds).toEqual([customer.id]);
+  });
+
+  it('stores nothing from a page with a new record', async () => {
+    const { client, stored, edited } = await startWithFullAccount();
+
+    await uploadPage(client, { transactions: [edited], customers: [buildCustomer()] });
+
     expect(await restoreAll(client)).toMatchObject({ transactions: [stored], customers: [] });
   });
 

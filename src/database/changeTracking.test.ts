@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 
 import { createTestLedger } from '../../tests/helpers/testLedger';
-import { NOW } from '../../tests/helpers/time';
+import { HOUR_MS, NOW } from '../../tests/helpers/time';
 import { deleteTransaction } from '../services/ledger/deletion';
 
 async function createBackedUpSale() {
@@ -24,7 +24,7 @@ it('marks a changed row pending', async () => {
 
 it('raises updatedAt when the clock has gone back', async () => {
   const { ledger, sale } = await createBackedUpSale();
-  ledger.clock.now = NOW - 3_600_000;
+  ledger.clock.now = NOW - HOUR_MS;
 
   await deleteTransaction(ledger, sale.id);
 

@@ -30,7 +30,7 @@ it('keeps the name of a deleted customer on the records', async () => {
   expect(await ledger.getTransaction(payment.id)).toMatchObject({ customerName: 'Ada' });
 });
 
-it('brings back a deleted customer who comes to owe again', async () => {
+it('undeletes a customer whose balance becomes positive', async () => {
   await deleteCustomer(ledger, customerId);
 
   await deleteTransaction(ledger, payment.id);

@@ -36,7 +36,7 @@ describe('applyQuantity', () => {
     expect(getAmountKobo(applyQuantity(tapItems(BLANK, [BREAD]), '2.5'))).toBe(2_000_00);
   });
 
-  it('leaves a typed amount alone', () => {
+  it('does not change a typed amount', () => {
     expect(applyQuantity(TYPED_900, '3')).toEqual({ quantity: '3' });
   });
 });

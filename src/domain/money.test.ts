@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { formatDecimalNaira, formatNaira, MAX_AMOUNT_KOBO, parseNaira } from './money';
-import { SEED } from '../../tests/helpers/seed';
+import { getRunCount, SEED } from '../../tests/helpers/seed';
 
 describe('parseNaira', () => {
   it.each([
@@ -36,7 +36,7 @@ describe('parseNaira', () => {
       fc.property(fc.integer({ min: 0, max: MAX_AMOUNT_KOBO }), (amountKobo) => {
         expect(parseNaira(formatNaira(amountKobo))).toEqual({ ok: true, amountKobo });
       }),
-      { seed: SEED },
+      { seed: SEED, numRuns: getRunCount(100) },
     );
   });
 });

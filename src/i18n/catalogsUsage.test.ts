@@ -1,16 +1,10 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { CATALOGS } from './catalogs';
 import { listCatalogEntries, PLURAL_SUFFIX } from '../../tests/helpers/catalogEntries';
-
-const SOURCE_DIRECTORY = path.join(__dirname, '..');
+import { readSourceFiles } from '../../tests/helpers/sourceFiles';
 
 /** Returns a pattern for each string in the source that could be a key, or the start of one. */
 function listKeyPatterns() {
-  return readdirSync(SOURCE_DIRECTORY, { recursive: true })
-    .filter((fileName) => /(?<!\.test)\.tsx?$/.test(fileName))
-    .map((fileName) => readFileSync(path.join(SOURCE_DIRECTORY, fileName), 'utf8'))
+  return readSourceFiles()
     .flatMap((source) => source.match(/(?<=['`])\w+\.(?:[\w.]|\$\{.*?\})+(?=['`])/g) ?? [])
     .map((literal) => new RegExp(`^${literal.replace(/\$\{.*?\}/g, '\\w+')}($|\\.)`));
 }

@@ -2,7 +2,8 @@ import { createLinkedPhone } from './linkedPhone';
 import { refreshBotDebts, skipBotDebt } from '../../src/services/bot/pendingDebts';
 import { editCustomer } from '../../src/services/customers/saveCustomer';
 import { deleteTransaction } from '../../src/services/ledger/deletion';
-import { buildBotDebt, failNextCall } from '../helpers/testBot';
+import { failNextCall } from '../helpers/apiFaults';
+import { buildBotDebt } from '../helpers/testBot';
 
 const ADA_DEBT = buildBotDebt('b-1');
 const BOLA_DEBT = buildBotDebt('b-2', { customerName: 'Bola', amount: 4_500_00 });
@@ -92,7 +93,7 @@ describe('the acknowledgement', () => {
     expect(await phone.listServerIds()).toEqual([]);
   });
 
-  it('does not bring back a skipped debt when it was lost', async () => {
+  it('does not list a skipped debt again when it was lost', async () => {
     failNextCall(phone.api, 'acknowledgeBotDebts');
     await skipBotDebt(phone, 'b-2');
 

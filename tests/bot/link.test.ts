@@ -2,7 +2,8 @@ import { createLinkedPhone } from './linkedPhone';
 import { clearLocalData } from '../../src/services/account/clearLocalData';
 import { isBotLinked, unlinkBot } from '../../src/services/bot/link';
 import { refreshBotDebts } from '../../src/services/bot/pendingDebts';
-import { buildBotDebt, failNextCall } from '../helpers/testBot';
+import { failNextCall } from '../helpers/apiFaults';
+import { buildBotDebt } from '../helpers/testBot';
 
 let phone;
 beforeEach(async () => {

@@ -1,10 +1,9 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { selectPendingBotDebts } from '../../src/database/botDebts';
 import { selectCustomers } from '../../src/database/customers';
 import { importBotDebts } from '../../src/services/bot/importBotDebts';
 import { linkBot } from '../../src/services/bot/link';
 import { refreshBotDebts } from '../../src/services/bot/pendingDebts';
+import { flushPromises } from '../helpers/promises';
 import { LINK_CODE } from '../helpers/testBot';
 import { createSignedInPhone } from '../helpers/testPhone';
 
@@ -25,7 +24,7 @@ export async function createLinkedPhone(debts, server = undefined) {
     listPendingIds: async () => listIds(await phone.database.read(selectPendingBotDebts)),
     async listServerIds() {
       // Lets an acknowledgement that has started finish.
-      await setImmediate();
+      await flushPromises();
       return listIds(await phone.server.api.listBotDebts(botToken));
     },
   });

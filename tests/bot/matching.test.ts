@@ -25,7 +25,7 @@ it('prefers the customer with the phone number to the one with the name', async 
   expect(debtors).toMatchObject([{ id: 'byPhone', name: 'Mama Chidi' }]);
 });
 
-it('tells apart two customers with one phone number by name', async () => {
+it('distinguishes two customers with one phone number by name', async () => {
   const customers = [
     { id: 'chidi', name: 'Chidi', phone: PHONE },
     { id: 'ada', phone: PHONE },

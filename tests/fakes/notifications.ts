@@ -45,7 +45,7 @@ export function createFakeNotifications({ permission = 'granted', promptResult =
     setPermission(value) {
       permission = value;
     },
-    /** Nothing is delivered until a test calls this, as on a phone that holds alarms back. */
+    /** Nothing is delivered until a test calls this, as on a phone that defers alarms. */
     deliverUntil(instant) {
       for (const request of listPending().filter(({ fireAt }) => fireAt <= instant)) {
         pendingById.delete(request.id);

@@ -21,20 +21,20 @@ const getTemporaryPath = setUpTemporaryDirectory();
 async function runWriter(filePath, seed, delayMs) {
   const nodeArguments = ['--import', 'tsx', require.resolve('./writerProcess'), filePath, seed];
   const writer = spawn(process.execPath, nodeArguments, { stdio: ['ignore', 'pipe', 'inherit'] });
-  const exit = once(writer, 'exit');
+  const exitEvent = once(writer, 'exit');
   await once(writer.stdout, 'readable');
   const output = text(writer.stdout);
 
   await setTimeout(delayMs);
   writer.kill('SIGKILL');
-  await exit;
+  await exitEvent;
   expect(writer.signalCode).toBe('SIGKILL');
   return (await output).trim().split('\n');
 }
 
 async function inspectLedger(filePath, acknowledgedIds) {
   const database = await openDatabase(async () => openBetterSqliteConnection(filePath));
-  const [findings] = await database.read((connection) =>
+  const [checkResults] = await database.read((connection) =>
     connection.selectRows(sql`
       SELECT
         (SELECT * FROM pragma_integrity_check) AS integrity,
@@ -54,7 +54,7 @@ async function inspectLedger(filePath, acknowledgedIds) {
         ) AS missingDepositCount`),
   );
   await database.close();
-  return findings;
+  return checkResults;
 }
 
 it(

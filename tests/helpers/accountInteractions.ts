@@ -4,7 +4,7 @@ import { createTestServer } from './testPhone';
 
 export const TEST_PHONE = '0803 000 1122';
 
-/** Like `launchApp`, on a phone that talks to `server`. It opens Settings. */
+/** Like `launchApp`, with `server` as the API. It opens Settings. */
 export async function launchWithServer(server = createTestServer(), options = {}) {
   const dependencies = { api: { ...server.api }, ...options.dependencies };
   const app = await launchApp({ ...options, dependencies });

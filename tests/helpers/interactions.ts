@@ -12,11 +12,14 @@ export async function flushUpdates() {
   }
 }
 
-/** Runs something that changes the app from outside, such as a fake's event. */
+/** Runs `action`, which updates the app from outside React, such as a fake's event. */
 export async function runAndFlush(action) {
   await act(async () => action());
   await flushUpdates();
 }
+
+export const advanceTime = (durationMs) =>
+  runAndFlush(() => jest.advanceTimersByTimeAsync(durationMs));
 
 export async function pressControl(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
@@ -53,6 +56,8 @@ export async function selectOption(label, optionLabel) {
 
 export const getToast = () => screen.getByRole('status');
 export const getInlineError = () => screen.getByRole('alert');
+export const listTexts = (pattern) =>
+  screen.queryAllByText(pattern).map((text) => text.props.children);
 
 /** Saves a sale or an expense from Home. `action` is the label of its tile. */
 export async function saveAmount(action, digits) {

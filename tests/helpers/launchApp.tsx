@@ -1,13 +1,12 @@
 import { render, screen } from '@testing-library/react-native';
 
+import { setUpFakeTimers } from './fakeTimers';
 import { flushUpdates } from './interactions';
 import { createTestDevice } from './testDevice';
 import { createTestLedger } from './testLedger';
-import { NOW } from './time';
 import { App } from '../../src/App';
 
-beforeEach(() => jest.useFakeTimers({ now: NOW, doNotFake: ['nextTick', 'queueMicrotask'] }));
-afterEach(() => jest.useRealTimers());
+setUpFakeTimers();
 
 /**
  * Starts the whole app on a new phone, in English unless `settings` says otherwise.

@@ -1,5 +1,3 @@
-import { ApiError } from '../../src/api/errors';
-
 export const LINK_CODE = 'JARA2345';
 
 export function buildBotDebt(externalId, fields = {}) {
@@ -12,9 +10,4 @@ export function buildBotDebt(externalId, fields = {}) {
     createdAt: '2027-01-05T10:00:00.000Z',
     ...fields,
   };
-}
-
-/** Makes the next such request fail before it reaches the server. */
-export function failNextCall(api, callName) {
-  jest.spyOn(api, callName).mockRejectedValueOnce(new ApiError('network_failed', 'injected fault'));
 }

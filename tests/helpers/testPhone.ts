@@ -73,7 +73,7 @@ export async function createTestPhone(server = createTestServer(), connection = 
       return restoreFromFile(phone, file, { mode, summary, unknownCustomerName });
     },
 
-    /** Runs `action` after the server has handled the next such call, before the phone knows. */
+    /** Runs `action` after the server has handled the next `callName`, before it resolves. */
     runDuringCall(callName, action) {
       jest.spyOn(phone.api, callName).mockImplementationOnce(async (...parameters) => {
         const result = await server.api[callName](...parameters);

@@ -1,10 +1,9 @@
-import { parseLocalTime } from './time';
+import { DAY_MS, parseLocalTime } from './time';
 import { editCustomer } from '../../src/services/customers/saveCustomer';
 import { saveBusinessProfile } from '../../src/services/ledger/saveBusinessProfile';
 
-const DAY_MS = 86_400_000;
 const CUSTOMER_NAME = 'Ìyá Ọláyínká Adébáyọ̀';
-const GOODS = [
+const DESCRIPTIONS = [
   'Ẹ̀wà olóyin',
   'Gaàrí Ìjẹ̀bú',
   'Ṣúgà',
@@ -28,7 +27,7 @@ export async function seedYorubaLedger(ledger) {
 
   for (let dayIndex = 0; dayIndex < 40; dayIndex++) {
     const occurredAt = parseLocalTime('2026-11-01 10:00') + dayIndex * DAY_MS;
-    const description = GOODS[dayIndex % GOODS.length];
+    const description = DESCRIPTIONS[dayIndex % DESCRIPTIONS.length];
     await ledger.addCreditSale(CUSTOMER_NAME, 1_250_50, { occurredAt, description });
     if (dayIndex % 4 === 3) await ledger.addPayment(customerId, 3_000_00, { occurredAt });
   }

@@ -11,14 +11,13 @@ import {
 } from '../../src/domain/reports/periods';
 import { exportCsvRows } from '../helpers/csv';
 import { createTestLedger } from '../helpers/testLedger';
-import { parseLocalTime } from '../helpers/time';
+import { HOUR_MS, parseNoon } from '../helpers/time';
 
 // Cairo changes its clocks at midnight: the short day has no 00:00, and the long day two 23:00s.
 const SHORT_DAY = '2024-04-26';
 const LONG_DAY = '2024-10-31';
 
-const parseNoon = (day) => parseLocalTime(`${day} 12:00`);
-const countHours = ({ start, end }) => (end - start) / 3_600_000;
+const countHours = ({ start, end }) => (end - start) / HOUR_MS;
 
 describe.each([
   [SHORT_DAY, '2024-04-25T22:00Z', '2024-04-26T21:00Z'],

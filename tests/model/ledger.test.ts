@@ -9,9 +9,7 @@ import { addCustomer } from '../../src/services/customers/saveCustomer';
 import { readStatement } from '../../src/services/statements/readStatement';
 import { getRunCount, SEED } from '../helpers/seed';
 import { createTestLedger } from '../helpers/testLedger';
-import { parseLocalTime } from '../helpers/time';
-
-const getNoon = (day) => parseLocalTime(`${day} 12:00`);
+import { parseNoon } from '../helpers/time';
 
 async function createState() {
   const ledger = await createTestLedger();
@@ -32,14 +30,14 @@ async function expectSameCustomers({ ledger, model, customerIds }) {
 
 async function expectSameTotals({ ledger, model }) {
   for (const day of DAYS) {
-    expect(await ledger.getDayTotals(getNoon(day))).toMatchObject(model.getDayTotals(day));
+    expect(await ledger.getDayTotals(parseNoon(day))).toMatchObject(model.getDayTotals(day));
   }
 }
 
 async function expectSameStatements({ ledger, model, customerIds }) {
   const [previousDay, day] = DAYS;
   for (const [name, id] of customerIds) {
-    expect(await readStatement(ledger, id, getDayRange(getNoon(day)))).toMatchObject({
+    expect(await readStatement(ledger, id, getDayRange(parseNoon(day)))).toMatchObject({
       openingKobo: model.getClosingBalance(name, previousDay),
       closingKobo: model.getClosingBalance(name, day),
     });

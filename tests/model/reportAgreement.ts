@@ -13,9 +13,8 @@ import { readReport } from '../../src/services/reports/readReport';
 import { exportCsvRows } from '../helpers/csv';
 import { getRunCount, SEED } from '../helpers/seed';
 import { createTestLedger } from '../helpers/testLedger';
-import { parseLocalTime } from '../helpers/time';
+import { HOUR_MS, parseLocalTime } from '../helpers/time';
 
-const HOUR_MS = 3_600_000;
 const HISTORY_PAGE_SIZE = 7;
 
 export const sumBy = (items, getValue) => items.reduce((total, item) => total + getValue(item), 0);

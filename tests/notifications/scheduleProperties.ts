@@ -5,8 +5,8 @@ import { buildSchedule, listSummaryRanges } from '../../src/domain/notifications
 import { isOverdue } from '../../src/domain/overdue';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import { getRunCount, SEED } from '../helpers/seed';
+import { MINUTE_MS } from '../helpers/time';
 
-const MINUTE_MS = 60_000;
 const DAY_MINUTES = 24 * 60;
 
 const padNumber = (value) => String(value).padStart(2, '0');
@@ -55,7 +55,7 @@ function buildScheduleAt({ debtors, settings }, now, pendingIds) {
   return buildSchedule(ledger, settings, now, pendingIds);
 }
 
-/** Independent of the implementation: measures round the clock from the start of quiet hours. */
+/** Independent of the implementation: compares offsets from `quietStart`, modulo 24 hours. */
 function isInQuietHours(instant, { quietStart, quietEnd }) {
   const date = new Date(instant);
   const getOffset = (minutes) => (minutes - parseMinutes(quietStart) + DAY_MINUTES) % DAY_MINUTES;

@@ -5,7 +5,7 @@
 import { testScheduleProperties } from './scheduleProperties';
 import { formatFireTime, startScheduler } from './startScheduler';
 import { getDayRange } from '../../src/domain/dates';
-import { parseLocalTime } from '../helpers/time';
+import { HOUR_MS, parseLocalTime } from '../helpers/time';
 
 // Cairo changes its clocks at midnight, so the short day has no 00:00.
 const SHORT_DAY = parseLocalTime('2027-04-30 12:00');
@@ -14,7 +14,7 @@ const LONG_DAY = parseLocalTime('2027-10-28 12:00');
 it('runs in a time zone with a 23-hour and a 25-hour day', () => {
   const ranges = [getDayRange(SHORT_DAY), getDayRange(LONG_DAY)];
 
-  expect(ranges.map(({ start, end }) => (end - start) / 3_600_000)).toEqual([23, 25]);
+  expect(ranges.map(({ start, end }) => (end - start) / HOUR_MS)).toEqual([23, 25]);
 });
 
 it.each([

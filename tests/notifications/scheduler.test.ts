@@ -1,12 +1,13 @@
-import { flushPromises, formatFireTime, startScheduler } from './startScheduler';
+import { formatFireTime, startScheduler } from './startScheduler';
 import { createI18n } from '../../src/i18n/createI18n';
 import { createNotificationScheduler } from '../../src/services/notifications/scheduler';
+import { createPendingPromise, flushPromises } from '../helpers/promises';
 import { parseLocalTime } from '../helpers/time';
 
 describe('rescheduling', () => {
   afterEach(() => jest.useRealTimers());
 
-  it('touches only today’s bell after a sale', async () => {
+  it('reschedules only today’s bell after a sale', async () => {
     const { ledger, notifications, listPending } = await startScheduler();
     await ledger.addCreditSale('Ada', 3_000_00);
     await flushPromises();
@@ -38,7 +39,7 @@ describe('rescheduling', () => {
 
   it('does not delay a save while the system does not answer', async () => {
     const { ledger, notifications } = await startScheduler();
-    notifications.schedule.mockReturnValue(new Promise(() => undefined));
+    notifications.schedule.mockReturnValue(createPendingPromise());
     await ledger.addSale(500_00);
     await flushPromises();
 

@@ -6,11 +6,9 @@ import { createI18n } from '../../src/i18n/createI18n';
 import { createNotificationScheduler } from '../../src/services/notifications/scheduler';
 import { createFakeAppState } from '../fakes/appState';
 import { createFakeNotifications } from '../fakes/notifications';
+import { flushPromises } from '../helpers/promises';
 import { createTestLedger } from '../helpers/testLedger';
 import { parseLocalTime } from '../helpers/time';
-
-/** Resolves once every pending promise callback has run. */
-export const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 
 export const formatFireTime = ({ fireAt }) => lightFormat(fireAt, 'yyyy-MM-dd HH:mm');
 

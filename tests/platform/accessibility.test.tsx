@@ -1,81 +1,46 @@
-import { isHiddenFromAccessibility, screen, within } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
+import { Platform, Pressable, Text, TextInput } from 'react-native';
 
-import { CATALOGS } from '../../src/i18n/catalogs';
-import { createI18n } from '../../src/i18n/createI18n';
-import { listCatalogEntries } from '../helpers/catalogEntries';
-import { openTab, pressControl } from '../helpers/interactions';
-import { launchApp } from '../helpers/launchApp';
+import { listControls, listInvalidControls } from './controls';
+import { launchInYoruba, SCREEN_SEQUENCES } from './screenSequences';
+import { readSourceFiles } from '../helpers/sourceFiles';
 
-const { t } = createI18n('yo');
+const findComponent = (name) => screen.UNSAFE_root.find(({ type }) => type.name === name);
 
-const listWords = (text) => text.replace(/{{.*?}}/g, '').match(/[\p{L}\p{M}]{2,}/gu) ?? [];
-const KNOWN_WORDS = new Set([
-  ...listCatalogEntries(CATALOGS.yo).flatMap(([, text]) => listWords(text)),
-  'Ada',
-]);
+it.each(SCREEN_SEQUENCES.filter(({ platform = Platform.OS }) => platform === Platform.OS))(
+  'gives every control in $area a role and a Yoruba label',
+  async ({ steps, settings, dependencies }) => {
+    const app = await launchInYoruba({ settings, dependencies });
 
-/** Each screen, as its tab and the buttons that lead to it. */
-const SCREENS = {
-  Home: ['tabs.home'],
-  'Money Out': ['tabs.home', t('ledger.actions.expense')],
-  'Credit sale': ['tabs.home', t('ledger.actions.credit_sale')],
-  'Record payment': ['tabs.customers', 'Ada', t('ledger.actions.payment')],
-  History: ['tabs.history'],
-  'Transaction detail': ['tabs.history', 'Ada'],
-  Customers: ['tabs.customers'],
-  'Customer detail': ['tabs.customers', 'Ada'],
-  'Customer menu': ['tabs.customers', 'Ada', t('common.more')],
-  Reminder: ['tabs.customers', 'Ada', t('reminder.remind')],
-  Statement: ['tabs.customers', 'Ada', t('statement.title')],
-  'New customer': ['tabs.customers', t('customers.add')],
-  'Old debts': ['tabs.customers', t('openingBalances.title')],
-  Reports: ['tabs.reports'],
-  Settings: ['tabs.settings'],
-  'Sign in': ['tabs.settings', t('backup.signIn')],
-  'Shop details': ['tabs.settings', t('shop.title')],
-  Notifications: ['tabs.settings', t('notifications.title')],
-  'WhatsApp bot': ['tabs.settings', t('bot.title')],
-  Export: ['tabs.settings', t('csvExport.title')],
-  'Backup file': ['tabs.settings', t('backupFile.title')],
-  'Deleted records': ['tabs.settings', t('deletedRecords.title')],
-  Account: ['tabs.settings', t('account.title')],
-};
+    for (const [componentName, ...actions] of steps) {
+      for (const runAction of actions) await runAction(app);
 
-/** Lists the text inputs and pressables that a screen reader reaches. */
-function listControls() {
-  return screen.UNSAFE_root.findAll(
-    ({ type, props }) => type === 'TextInput' || (type === 'View' && props.onClick),
-  )
-    .filter((element) => element.props.accessible !== false && !isHiddenFromAccessibility(element))
-    .map((element) => ({
-      role: element.type === 'TextInput' ? 'textbox' : element.props.role,
-      label: element.props.accessibilityLabel ?? element.props['aria-label'] ?? readText(element),
-    }));
-}
-
-function readText(element) {
-  return within(element)
-    .queryAllByText(/./)
-    .flatMap((text) => text.children.filter((child) => typeof child === 'string'))
-    .join(' ');
-}
-
-const isTranslated = (label) =>
-  label !== '' && listWords(label).every((word) => KNOWN_WORDS.has(word));
-
-it.each(Object.entries(SCREENS))(
-  'gives every control on %s a role and a Yoruba label',
-  async (_name, [tabKey, ...buttonLabels]) => {
-    await launchApp({
-      settings: { language: 'yo' },
-      seed: (ledger) => ledger.addCreditSale('Ada', 3_000_00),
-    });
-    await openTab(t(tabKey));
-    for (const label of buttonLabels) await pressControl(label);
-
-    const controls = listControls();
-
-    expect(controls).not.toEqual([]);
-    expect(controls.filter(({ role, label }) => !role || !isTranslated(label))).toEqual([]);
+      expect({
+        componentName,
+        isShown: listControls(findComponent(componentName)).length > 0,
+        invalidControls: listInvalidControls(screen.UNSAFE_root),
+      }).toEqual({ componentName, isShown: true, invalidControls: [] });
+    }
   },
 );
+
+it('has a step for every screen and sheet in the source', () => {
+  const declaredNames = readSourceFiles().flatMap(
+    (source) => source.match(/(?<=function )[A-Z]\w+(Screen|Sheet)\b/g) ?? [],
+  );
+  const checkedNames = SCREEN_SEQUENCES.flatMap(({ steps }) => steps.map(([name]) => name));
+
+  expect(declaredNames).toContain('HomeScreen');
+  expect(declaredNames.filter((name) => !checkedNames.includes(name))).toEqual([]);
+});
+
+it.each([
+  ['a pressable with no role', () => <Pressable aria-label="Ada" onPress={jest.fn()} />],
+  ['pressable text with no role', () => <Text onPress={jest.fn()}>Ada</Text>],
+  ['a text input with no label', () => <TextInput />],
+  ['an English label', () => <Pressable role="button" aria-label="Save" onPress={jest.fn()} />],
+])('reports %s', (_description, Control) => {
+  render(<Control />);
+
+  expect(listInvalidControls(screen.UNSAFE_root)).toHaveLength(1);
+});

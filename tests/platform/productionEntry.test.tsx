@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 
+import { setUpFakeTimers } from '../helpers/fakeTimers';
 import { flushUpdates, pressControl, saveAmount } from '../helpers/interactions';
 
 // jest-expo mocks the other native modules. These need behaviour, or have no mock there.
@@ -40,8 +41,7 @@ function loadRootComponent() {
   return getComponent();
 }
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
-afterEach(() => jest.useRealTimers());
+setUpFakeTimers();
 
 it('saves a sale from the production entry', async () => {
   const Root = loadRootComponent();

@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getToast, openTab, pressControl, pressKeys, runAndFlush } from '../helpers/interactions';
 import { launchApp } from '../helpers/launchApp';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '../helpers/time';
 
 function launchWithScreenLock(verification, settings = { appLock: true }) {
   const screenLock = { verifyOwner: jest.fn(async () => verification) };
@@ -64,7 +63,7 @@ describe('with the lock on', () => {
     ['50 seconds away', 50_000, false],
     ['a minute away', MINUTE_MS, true],
     ['the clock was set back', -10 * MINUTE_MS, true],
-  ])('after %s (%i ms), locked is %s', async (_name, durationMs, expected) => {
+  ])('after %s (%i ms), locked is %s', async (_description, durationMs, expected) => {
     await leaveApp(await launchUnlocked(), durationMs);
 
     expect(isLocked()).toBe(expected);

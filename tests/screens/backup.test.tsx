@@ -3,14 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/errors';
 import { launchWithServer, signInByGoogle, signInByPhone } from '../helpers/accountInteractions';
 import { addSales } from '../helpers/backupRecords';
-import { getToast, openTab, pressControl, runAndFlush } from '../helpers/interactions';
+import { advanceTime, getToast, openTab, pressControl } from '../helpers/interactions';
 import { launchApp, restartApp } from '../helpers/launchApp';
+import { createPendingPromise } from '../helpers/promises';
 import { createSignedInPhone } from '../helpers/testPhone';
 
 const seedSales = (count) => ({ seed: (ledger) => addSales(ledger, count) });
-const advanceSeconds = (seconds) =>
-  runAndFlush(() => jest.advanceTimersByTimeAsync(seconds * 1000));
-const hangForever = () => new Promise(() => undefined);
 
 async function createBackedUpPhone(saleCount) {
   const phone = await createSignedInPhone();
@@ -30,13 +28,13 @@ describe('backup status', () => {
     expect(screen.queryByText('Keep your records safe')).toBeNull();
   });
 
-  it('shows the pending count on Home until 40 sales are backed up by themselves', async () => {
+  it('shows the pending count on Home until 40 sales are backed up automatically', async () => {
     await launchWithServer(undefined, seedSales(40));
     await signInByGoogle();
     await openTab('Home');
     expect(screen.getByLabelText('40 changes are waiting for backup')).toBeVisible();
 
-    await advanceSeconds(3);
+    await advanceTime(3000);
 
     expect(screen.getByLabelText('Everything is backed up')).toBeVisible();
   });
@@ -44,7 +42,7 @@ describe('backup status', () => {
   it('shows the progress of a backup', async () => {
     const { device, server } = await launchWithServer(undefined, seedSales(625));
     device.api.uploadRecords = jest
-      .fn(hangForever)
+      .fn(createPendingPromise)
       .mockImplementationOnce(server.api.uploadRecords);
     await signInByGoogle();
 
@@ -53,48 +51,86 @@ describe('backup status', () => {
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 80 });
   });
 
-  it('names the cause of a failure and retries', async () => {
-    const { device } = await launchWithServer(undefined, seedSales(1));
-    const uploadRecords = jest.spyOn(device.api, 'uploadRecords');
-    uploadRecords.mockRejectedValue(new ApiError('timeout', 'no response'));
-    await signInByGoogle();
-    await advanceSeconds(15);
-    expect(screen.getByText('The network is too slow. Try again')).toBeVisible();
-    uploadRecords.mockRestore();
+  describe('after a failed backup', () => {
+    beforeEach(async () => {
+      const { device } = await launchWithServer(undefined, seedSales(1));
+      const uploadRecords = jest.spyOn(device.api, 'uploadRecords');
+      uploadRecords.mockRejectedValue(new ApiError('timeout', 'no response'));
+      await signInByGoogle();
+      await advanceTime(15_000);
+      uploadRecords.mockRestore();
+    });
 
-    await pressControl('Try again');
+    it('names the cause', () => {
+      expect(screen.getByText('The network is too slow. Try again')).toBeVisible();
+    });
 
-    expect(screen.getByText('Everything is backed up')).toBeVisible();
+    it('backs up on retry', async () => {
+      await pressControl('Try again');
+
+      expect(screen.getByText('Everything is backed up')).toBeVisible();
+    });
   });
 });
 
 describe('restore', () => {
-  it('shows both counts and the date before a replace, and undoes it', async () => {
-    const { server } = await createBackedUpPhone(40);
-    const { ledger } = await launchWithServer(server, seedSales(500));
-    await signInByGoogle();
-    expect(screen.getByText(/9 Jan 2027.* 40 records .*This phone has 500 records/)).toBeVisible();
+  describe('of 40 records to a phone with 500', () => {
+    let ledger;
 
-    await pressControl(/Removes 500 records and edits/, 'radio');
-    await pressControl('Restore');
-    expect(await ledger.listTransactions()).toHaveLength(40);
-    await pressControl('Undo the replace');
+    beforeEach(async () => {
+      const { server } = await createBackedUpPhone(40);
+      ({ ledger } = await launchWithServer(server, seedSales(500)));
+      await signInByGoogle();
+    });
 
-    expect(await ledger.listTransactions()).toHaveLength(540);
+    async function replaceRecords() {
+      await pressControl(/Removes 500 records and edits/, 'radio');
+      await pressControl('Restore');
+    }
+
+    it('shows both counts with the date of the backup', () => {
+      expect(
+        screen.getByText(/9 Jan 2027.* 40 records .*This phone has 500 records/),
+      ).toBeVisible();
+    });
+
+    it('leaves only the backup’s records after a replace', async () => {
+      await replaceRecords();
+
+      expect(await ledger.listTransactions()).toHaveLength(40);
+    });
+
+    it('undoes a replace', async () => {
+      await replaceRecords();
+
+      await pressControl('Undo the replace');
+
+      expect(await ledger.listTransactions()).toHaveLength(540);
+    });
   });
 
-  it('offers again after a restart, and starts backups after Not now', async () => {
-    const { server } = await createBackedUpPhone(2);
-    const { device } = await launchWithServer(server, seedSales(1));
-    await signInByGoogle();
-    await restartApp(device);
-    await advanceSeconds(5);
-    expect((await server.readBackup()).transactions).toHaveLength(2);
+  describe('after a restart with the offer unanswered', () => {
+    let server;
 
-    await pressControl('Not now');
-    await advanceSeconds(5);
+    beforeEach(async () => {
+      ({ server } = await createBackedUpPhone(2));
+      const { device } = await launchWithServer(server, seedSales(1));
+      await signInByGoogle();
+      await restartApp(device);
+    });
 
-    expect((await server.readBackup()).transactions).toHaveLength(3);
+    it('uploads nothing', async () => {
+      await advanceTime(5000);
+
+      expect((await server.readBackup()).transactions).toHaveLength(2);
+    });
+
+    it('starts backups once the repeated offer is declined', async () => {
+      await pressControl('Not now');
+      await advanceTime(5000);
+
+      expect((await server.readBackup()).transactions).toHaveLength(3);
+    });
   });
 
   it('lets the merchant finish setting up when the offer could not be loaded', async () => {
@@ -110,7 +146,7 @@ describe('restore', () => {
 
   it('can be cancelled from Settings after its sheet is closed', async () => {
     const { device } = await launchWithServer((await createBackedUpPhone(2)).server);
-    device.api.downloadRecords = hangForever;
+    device.api.downloadRecords = createPendingPromise;
     await signInByGoogle();
     await pressControl('Restore');
     await pressControl('Keep selling');
@@ -145,7 +181,7 @@ describe('the backup file', () => {
     return { ...app, file };
   }
 
-  it('carries the records to another phone', async () => {
+  it('restores the records on another phone', async () => {
     const { device } = await launchWithServer(undefined, seedSales(3));
     await pressControl('Backup file');
     await pressControl('Save a backup file');
@@ -157,10 +193,15 @@ describe('the backup file', () => {
     expect(await ledger.listTransactions()).toHaveLength(3);
   });
 
-  it('names a foreign file, and deletes the picker’s copy', async () => {
-    const { file } = await pickBytes(Buffer.from('a photograph'));
+  it('says when a file is not a backup', async () => {
+    await pickBytes(Buffer.from('a photograph'));
 
     expect(getToast()).toHaveTextContent('This is not a Jarabook backup file');
+  });
+
+  it('deletes the picker’s copy of a refused file', async () => {
+    const { file } = await pickBytes(Buffer.from('a photograph'));
+
     expect(file.deleteCopy).toHaveBeenCalled();
   });
 });

@@ -1,14 +1,17 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { failNextCall } from '../helpers/apiFaults';
 import { launchBotScreen, launchLinkedBot, submitLinkCode } from '../helpers/botInteractions';
 import {
+  advanceTime,
   getInlineError,
   getToast,
   pressControl,
   runAndFlush,
   typeText,
 } from '../helpers/interactions';
-import { buildBotDebt, failNextCall } from '../helpers/testBot';
+import { buildBotDebt } from '../helpers/testBot';
+import { MINUTE_MS } from '../helpers/time';
 
 const getDebtRow = (name) => screen.getByRole('checkbox', { name });
 
@@ -150,7 +153,7 @@ describe('the list', () => {
     const { device } = await launchLinkedBot();
     const listBotDebts = jest.spyOn(device.api, 'listBotDebts');
 
-    await act(() => jest.advanceTimersByTimeAsync(10 * 60_000));
+    await advanceTime(10 * MINUTE_MS);
 
     expect(listBotDebts).not.toHaveBeenCalled();
   });

@@ -42,7 +42,7 @@ describe('customer', () => {
     expect(getInlineError()).toHaveTextContent(/More than one customer has this name/);
   });
 
-  it('tells two customers with one name apart by phone number', async () => {
+  it('distinguishes two customers with one name by phone number', async () => {
     const { ledger } = await openForm('Credit sale', addTwoAdas);
     await pressKeys('500');
     await typeText('Customer’s name', 'Ada');

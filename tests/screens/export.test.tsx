@@ -77,7 +77,7 @@ it('shows progress while it writes', async () => {
   expect(screen.getByRole('progressbar', { name: '0 of 2 ready' })).toBeVisible();
 });
 
-it.each(['Cancel', 'Back'])('stops quietly after %s', async (buttonName) => {
+it.each(['Cancel', 'Back'])('aborts without a message after %s', async (buttonName) => {
   const { ledger, device } = await openExport();
   const resumeExport = await startPausedExport(ledger);
 
@@ -98,4 +98,21 @@ it('explains a full phone in the chosen language', async () => {
   await pressControl('Raba fayil');
 
   expect(getToast()).toHaveTextContent(CATALOGS.ha.errors.storage_full);
+});
+
+// The test clock reads a Saturday, so the week's report ends tomorrow.
+describe('opened from the report of the current week', () => {
+  beforeEach(async () => {
+    await launchApp({ seed });
+    await openTab('Reports');
+    await pressControl('Export these records');
+  });
+
+  it('ends the dates today', () => {
+    expect(screen.getByRole('button', { name: 'To: Today' })).toBeVisible();
+  });
+
+  it('selects the preset that has the same days', () => {
+    expect(screen.getByRole('radio', { name: 'This week' })).toBeChecked();
+  });
 });

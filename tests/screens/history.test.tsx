@@ -2,9 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   flushUpdates,
+  listTexts,
   openTab,
   pressControl,
-  pressKeys,
   selectOption,
   typeText,
 } from '../helpers/interactions';
@@ -26,182 +26,110 @@ async function openHistory(seed = seedWeek) {
   return app;
 }
 
-const listTitles = () =>
-  screen.queryAllByText(/^(Bread|Keke|Lunch|Ọláyínká)$/).map((text) => text.props.children);
+const listTitles = () => listTexts(/^(Bread|Keke|Lunch|Ọláyínká)$/);
 
-describe('History', () => {
-  it('invites the first record when the ledger is empty', async () => {
-    await openHistory(async () => {});
+it('invites the first record when the ledger is empty', async () => {
+  await openHistory(async () => {});
 
-    expect(screen.getByText('No records yet')).toBeVisible();
-  });
-
-  it('shows the subtotals of each day', async () => {
-    await openHistory();
-
-    const badges = screen.getAllByText(/^(In|Out) ₦/).map((text) => text.props.children);
-    expect(badges.slice(0, 4)).toEqual(['In ₦0', 'Out ₦1,200', 'In ₦800', 'Out ₦0']);
-  });
-
-  it('filters by type', async () => {
-    await openHistory();
-    await pressControl('Sales', 'radio');
-
-    expect(listTitles()).toEqual(['Bread']);
-  });
-
-  it('filters expenses by category', async () => {
-    await openHistory();
-    await pressControl('Expenses', 'radio');
-    await selectOption('Category', 'Transport');
-
-    expect(listTitles()).toEqual(['Keke']);
-  });
-
-  it('filters by date range', async () => {
-    const { device } = await openHistory();
-    device.datePicker.openDialog.mockResolvedValue(MONDAY_NOON);
-    await pressControl('Choose dates');
-    await pressControl('To: Today');
-    await pressControl('Show records');
-
-    expect(listTitles()).toEqual(['Bread']);
-  });
-
-  it('starts at the first record when only the last day is picked', async () => {
-    const { device } = await openHistory();
-    device.datePicker.openDialog.mockResolvedValue(parseLocalTime('2027-01-07 12:00'));
-    await pressControl('Choose dates');
-    await pressControl('To: Today');
-    await pressControl('Show records');
-
-    expect(listTitles()).toEqual(['Bread']);
-  });
-
-  it('searches by customer', async () => {
-    await openHistory();
-    await typeText('Search item or customer', 'olayinka');
-
-    expect(listTitles()).toEqual(['Ọláyínká']);
-  });
-
-  it('runs one page query for a word typed letter by letter', async () => {
-    const { ledger } = await openHistory();
-    const selectRows = jest.spyOn(ledger.connection, 'selectRows');
-
-    for (const text of ['b', 'br', 'bre', 'brea', 'bread']) {
-      fireEvent.changeText(screen.getByLabelText('Search item or customer'), text);
-    }
-    await flushUpdates();
-
-    expect(selectRows.mock.calls.filter(([{ sql }]) => sql.includes('LIMIT'))).toHaveLength(1);
-  });
-
-  it('offers all records again when nothing matches', async () => {
-    await openHistory();
-    await typeText('Search item or customer', 'cement');
-    await pressControl('Show all');
-
-    expect(listTitles()).toHaveLength(4);
-  });
-
-  it('loads the next page when scrolled to the end', async () => {
-    await openHistory(async (ledger) => {
-      for (let index = 0; index < 55; index++) {
-        await ledger.addSale(100_00, { description: `Item ${index}`, occurredAt: NOW - index });
-      }
-    });
-
-    fireEvent.scroll(screen.getByText('Item 0'), {
-      nativeEvent: {
-        contentOffset: { x: 0, y: 2400 },
-        contentSize: { width: 400, height: 3300 },
-        layoutMeasurement: { width: 400, height: 900 },
-      },
-    });
-    await flushUpdates();
-
-    expect(screen.getByText('Item 52')).toBeVisible();
-  });
-
-  it('loads on retry after a failed read', async () => {
-    const { ledger } = await launchApp({ seed: seedWeek });
-    const selectRows = jest.spyOn(ledger.connection, 'selectRows');
-    selectRows.mockRejectedValue(new Error('SQLITE_IOERR'));
-    await openTab('History');
-    selectRows.mockRestore();
-
-    await pressControl('Try again');
-
-    expect(listTitles()).toHaveLength(4);
-  });
+  expect(screen.getByText('No records yet')).toBeVisible();
 });
 
-describe('Transaction detail', () => {
-  async function openRepaidCreditSale() {
-    await openHistory(async (ledger) => {
-      const { customerId } = await ledger.addCreditSale('Ada', 3_000_00);
-      await ledger.addPayment(customerId, 3_000_00);
-    });
-    await pressControl('On credit');
+it('shows the subtotals of each day', async () => {
+  await openHistory();
+
+  const badges = listTexts(/^(In|Out) ₦/);
+  expect(badges.slice(0, 4)).toEqual(['In ₦0', 'Out ₦1,200', 'In ₦800', 'Out ₦0']);
+});
+
+it('filters by type', async () => {
+  await openHistory();
+  await pressControl('Sales', 'radio');
+
+  expect(listTitles()).toEqual(['Bread']);
+});
+
+it('filters expenses by category', async () => {
+  await openHistory();
+  await pressControl('Expenses', 'radio');
+  await selectOption('Category', 'Transport');
+
+  expect(listTitles()).toEqual(['Keke']);
+});
+
+it('leaves out the records before the first day of a date range', async () => {
+  const { device } = await openHistory();
+  device.datePicker.openDialog.mockResolvedValue(parseLocalTime('2027-01-05 12:00'));
+  await pressControl('Choose dates');
+  await pressControl(/^From:/);
+  await pressControl('Show records');
+
+  expect(listTitles().sort()).toEqual(['Keke', 'Lunch', 'Ọláyínká']);
+});
+
+it('starts at the first record when only the last day is picked', async () => {
+  const { device } = await openHistory();
+  device.datePicker.openDialog.mockResolvedValue(MONDAY_NOON);
+  await pressControl('Choose dates');
+  await pressControl('To: Today');
+  await pressControl('Show records');
+
+  expect(listTitles()).toEqual(['Bread']);
+});
+
+it('searches by customer', async () => {
+  await openHistory();
+  await typeText('Search item or customer', 'olayinka');
+
+  expect(listTitles()).toEqual(['Ọláyínká']);
+});
+
+it('runs one page query for a word typed letter by letter', async () => {
+  const { ledger } = await openHistory();
+  const selectRows = jest.spyOn(ledger.connection, 'selectRows');
+
+  for (const text of ['b', 'br', 'bre', 'brea', 'bread']) {
+    fireEvent.changeText(screen.getByLabelText('Search item or customer'), text);
   }
+  await flushUpdates();
 
-  it('shows an edit in History after going back', async () => {
-    await openHistory();
-    await pressControl('Bread');
-    await pressControl('Edit');
-    await pressKeys('950');
-    await pressControl('Save ₦950');
-    await pressControl('Back');
+  expect(selectRows.mock.calls.filter(([{ sql }]) => sql.includes('LIMIT'))).toHaveLength(1);
+});
 
-    expect(screen.getByRole('button', { name: 'Bread' })).toHaveTextContent(/\+₦950/);
+it('offers all records again when nothing matches', async () => {
+  await openHistory();
+  await typeText('Search item or customer', 'cement');
+  await pressControl('Show all');
+
+  expect(listTitles()).toHaveLength(4);
+});
+
+it('loads the next page when scrolled to the end', async () => {
+  await openHistory(async (ledger) => {
+    for (let index = 0; index < 55; index++) {
+      await ledger.addSale(100_00, { description: `Item ${index}`, occurredAt: NOW - index });
+    }
   });
 
-  it('keeps the time of an earlier sale when its description is edited', async () => {
-    const { ledger } = await openHistory();
-    await pressControl('Bread');
-    await pressControl('Edit');
-    await typeText('What did you sell?', 'Agege bread');
-    await pressControl('Save ₦800');
-
-    expect(await ledger.listTransactions({ type: 'sale' })).toMatchObject([
-      { description: 'Agege bread', amount: 800_00, occurredAt: MONDAY_NOON },
-    ]);
+  fireEvent.scroll(screen.getByText('Item 0'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: 2400 },
+      contentSize: { width: 400, height: 3300 },
+      layoutMeasurement: { width: 400, height: 900 },
+    },
   });
+  await flushUpdates();
 
-  it('deletes after a confirmation that names the amount', async () => {
-    await openHistory();
-    await pressControl('Bread');
-    await pressControl('Delete');
-    expect(screen.getByText('Delete this ₦800 record?')).toBeVisible();
+  expect(screen.getByText('Item 52')).toBeVisible();
+});
 
-    await pressControl('Delete');
+it('loads on retry after a failed read', async () => {
+  const { ledger } = await launchApp({ seed: seedWeek });
+  const selectRows = jest.spyOn(ledger.connection, 'selectRows');
+  selectRows.mockRejectedValue(new Error('SQLITE_IOERR'));
+  await openTab('History');
+  selectRows.mockRestore();
 
-    expect(listTitles()).toHaveLength(3);
-  });
+  await pressControl('Try again');
 
-  it('keeps the record when the deletion is cancelled', async () => {
-    const { ledger } = await openHistory();
-    await pressControl('Bread');
-    await pressControl('Delete');
-    await pressControl('Cancel');
-
-    expect(await ledger.listTransactions()).toHaveLength(4);
-  });
-
-  it('warns before a deletion makes a balance negative', async () => {
-    await openRepaidCreditSale();
-    await pressControl('Delete');
-
-    expect(screen.getByText('After this, you will owe Ada ₦3,000.')).toBeVisible();
-  });
-
-  it('warns before an edit makes a balance negative', async () => {
-    await openRepaidCreditSale();
-    await pressControl('Edit');
-    await pressKeys('2000');
-    await pressControl('Save ₦2,000');
-
-    expect(screen.getByText('After this, you will owe Ada ₦1,000.')).toBeVisible();
-  });
+  expect(listTitles()).toHaveLength(4);
 });

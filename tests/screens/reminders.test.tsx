@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { addCustomer } from '../../src/services/customers/saveCustomer';
 import { saveBusinessProfile } from '../../src/services/ledger/saveBusinessProfile';
+import { openCustomer } from '../helpers/customers';
 import {
   getInlineError,
   getToast,
@@ -9,7 +10,6 @@ import {
   selectOption,
   typeText,
 } from '../helpers/interactions';
-import { openCustomer } from '../helpers/openCustomer';
 
 async function seed(ledger) {
   const profile = { name: 'Ngozi Provisions', phone: null, paymentInstructions: 'Opay 123' };

@@ -2,8 +2,16 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
 import { ChartBars } from '../../src/components/reports/ChartBars';
-import { openTab, pressControl, runAndFlush, saveAmount, typeText } from '../helpers/interactions';
+import {
+  listTexts,
+  openTab,
+  pressControl,
+  runAndFlush,
+  saveAmount,
+  typeText,
+} from '../helpers/interactions';
 import { launchApp } from '../helpers/launchApp';
+import { createPendingPromise } from '../helpers/promises';
 import { parseLocalTime } from '../helpers/time';
 
 const SEARCH_LABEL = 'Search item or customer';
@@ -26,8 +34,7 @@ async function openReports(options = {}) {
   return app;
 }
 
-const listTitles = () =>
-  screen.queryAllByText(/^(Yam|Bread|Rice|Keke|Lunch)$/).map((text) => text.props.children);
+const listTitles = () => listTexts(/^(Yam|Bread|Rice|Keke|Lunch)$/);
 
 describe('figures', () => {
   it('compares this week with the same part of last week', async () => {
@@ -83,7 +90,7 @@ describe('figures', () => {
 
   it('hides the previous period’s figures during a slow read', async () => {
     const { ledger } = await openReports();
-    jest.spyOn(ledger.connection, 'selectRows').mockReturnValue(new Promise(() => undefined));
+    jest.spyOn(ledger.connection, 'selectRows').mockReturnValue(createPendingPromise());
 
     await pressControl('Year', 'radio');
 

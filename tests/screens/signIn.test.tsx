@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { launchWithServer, requestCode, TEST_PHONE } from '../helpers/accountInteractions';
 import {
-  launchWithServer,
-  requestCode,
-  signInByGoogle,
-  signInByPhone,
-  TEST_PHONE,
-} from '../helpers/accountInteractions';
-import {
+  advanceTime,
   getInlineError,
   getToast,
   openTab,
@@ -15,7 +10,7 @@ import {
   runAndFlush,
   typeText,
 } from '../helpers/interactions';
-import { createSignedInPhone } from '../helpers/testPhone';
+import { MINUTE_MS } from '../helpers/time';
 
 describe('sign-in', () => {
   let app;
@@ -60,14 +55,28 @@ describe('sign-in', () => {
     expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('4');
   });
 
-  it('signs in with a pasted SMS, resent after the countdown', async () => {
+  it('signs in with a pasted SMS', async () => {
     await requestCode('+234 803-000-1122');
-    await runAndFlush(() => jest.advanceTimersByTimeAsync(18_000));
+
+    await typeText('6-digit code', `For 10 minutes: ${app.server.getSmsCode(TEST_PHONE)}`);
+
+    expect(getToast()).toHaveTextContent('Signed in. Backup is on');
+  });
+
+  it('counts down to the next code', async () => {
+    await requestCode();
+
+    await advanceTime(18_000);
+
     expect(screen.getByText('Send a new code in 0:42')).toBeVisible();
-    await runAndFlush(() => jest.advanceTimersByTimeAsync(42_000));
+  });
+
+  it('signs in with a code resent after the countdown', async () => {
+    await requestCode();
+    await advanceTime(MINUTE_MS);
 
     await pressControl('Send a new code');
-    await typeText('6-digit code', `For 10 minutes: ${app.server.getSmsCode(TEST_PHONE)}`);
+    await typeText('6-digit code', app.server.getSmsCode(TEST_PHONE));
 
     expect(getToast()).toHaveTextContent('Signed in. Backup is on');
   });
@@ -85,87 +94,5 @@ describe('on a new phone', () => {
     await pressControl(label);
 
     expect(screen.getByLabelText('Phone number')).toBeVisible();
-  });
-});
-
-describe('the Account screen', () => {
-  async function openAccount() {
-    const app = await launchWithServer(undefined, { seed: (ledger) => ledger.addSale(500_00) });
-    await signInByGoogle();
-    await pressControl('Account');
-    return app;
-  }
-
-  it('adds a phone number to a Google account', async () => {
-    const { server } = await openAccount();
-
-    await pressControl('Add a phone number');
-    await requestCode();
-    await typeText('6-digit code', server.getSmsCode(TEST_PHONE));
-
-    expect(screen.getByRole('button', { name: TEST_PHONE })).toHaveTextContent(/Change number/);
-  });
-
-  it('says when another account uses the Google account', async () => {
-    const { server } = await launchWithServer();
-    await createSignedInPhone(server);
-    await signInByPhone(server);
-    await pressControl('Account');
-
-    await pressControl('Add Google');
-
-    expect(getToast()).toHaveTextContent('Another account already uses that Google account');
-  });
-
-  it('signs out other phones', async () => {
-    const otherPhone = await createSignedInPhone((await openAccount()).server);
-
-    await pressControl('Sign out other phones');
-    await pressControl('Sign out other phones');
-
-    await expect(otherPhone.restore()).rejects.toMatchObject({ code: 'unauthorized' });
-  });
-
-  it('warns that a lost SIM can sign in again', async () => {
-    await signInByPhone((await launchWithServer()).server);
-    await pressControl('Account');
-
-    await pressControl('Sign out other phones');
-
-    expect(screen.getByText(/^Whoever has the SIM of 0803 000 1122/)).toBeVisible();
-  });
-
-  it('offers to sign out other phones after the number changes', async () => {
-    const { server, device } = await launchWithServer();
-    const signOutOthers = jest.spyOn(device.api, 'signOutOthers');
-    await signInByPhone(server);
-    await pressControl('Account');
-    await pressControl(TEST_PHONE);
-    await requestCode('0805 111 2233');
-    await typeText('6-digit code', server.getSmsCode('0805 111 2233'));
-
-    await pressControl('Sign out other phones');
-
-    expect(signOutOthers).toHaveBeenCalledTimes(1);
-  });
-
-  it('warns about what is not backed up before it removes the records', async () => {
-    const { ledger } = await openAccount();
-
-    await pressControl('Remove my records from this phone');
-    expect(screen.getByText('1 change is not backed up. It will be lost for good.')).toBeVisible();
-    await pressControl('Remove records');
-
-    expect(await ledger.listTransactions()).toEqual([]);
-  });
-
-  it('deletes the account and keeps the records', async () => {
-    const { ledger } = await openAccount();
-
-    await pressControl('Delete my account');
-    await pressControl('Delete my account');
-
-    expect(screen.getByRole('heading', { name: 'Not signed in' })).toBeVisible();
-    expect(await ledger.listTransactions()).toHaveLength(1);
   });
 });

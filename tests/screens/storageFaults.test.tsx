@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { openBetterSqliteConnection } from '../../dev/node/betterSqliteConnection';
-import { failStatement, fillAllocatedPages, limitDiskSpace } from '../faults/faults';
 import { launchLinkedBot } from '../helpers/botInteractions';
+import { openForm, saveForm } from '../helpers/entryForm';
 import { getToast, pressControl, pressKeys, runAndFlush, typeText } from '../helpers/interactions';
 import { launchApp } from '../helpers/launchApp';
+import { failStatement, fillAllocatedPages, limitDiskSpace } from '../helpers/storageFaults';
 
 describe('a save with a failed statement', () => {
   let ledger;
 
   beforeEach(async () => {
-    ({ ledger } = await launchApp());
-    await pressControl('Money In');
+    ({ ledger } = await openForm('Money In'));
     await pressKeys('500');
     await typeText('What did you sell?', 'Bread');
     await failStatement(ledger.connection, 1);
@@ -28,6 +28,30 @@ describe('a save with a failed statement', () => {
     expect(await ledger.listTransactions()).toMatchObject([
       { amount: 500_00, description: 'Bread' },
     ]);
+  });
+});
+
+describe('a save on a full disk', () => {
+  let ledger;
+  let removeLimit;
+
+  beforeEach(async () => {
+    ({ ledger } = await openForm('Money In'));
+    await runAndFlush(() => fillAllocatedPages(ledger));
+    removeLimit = await limitDiskSpace(ledger.connection, 0);
+    await pressKeys('500');
+    await typeText('What did you sell?', 'x'.repeat(140));
+    await pressControl('Save ₦500');
+  });
+
+  it('says that the phone is full', () => {
+    expect(getToast()).toHaveTextContent(/Your phone is full/);
+  });
+
+  it('saves the kept input once there is space', async () => {
+    await removeLimit();
+
+    expect(await saveForm(ledger)).toMatchObject({ type: 'sale', amount: 500_00 });
   });
 });
 

@@ -36,6 +36,12 @@ describe('the entry form', () => {
     expect(screen.getByLabelText('Voice note')).toBeOnTheScreen();
   });
 
+  it('plays the error haptic when a recording is too short', async () => {
+    await recordVoiceNote(300);
+
+    expect(device.haptics.playEffect).toHaveBeenLastCalledWith('error');
+  });
+
   it('keeps only the last of two recordings', async () => {
     await recordVoiceNote();
     await recordVoiceNote();
@@ -59,7 +65,7 @@ describe('the entry form', () => {
     expect(listVoiceFiles(device)).toEqual([]);
   });
 
-  it('keeps what was said when the app goes to the background', async () => {
+  it('keeps the recording when the app goes to the background', async () => {
     await holdRecordButton(2000);
     await runAndFlush(() => device.appState.emitState('background'));
 

@@ -5,11 +5,11 @@ import { customerSchema, transactionSchema } from '../../src/backup/recordSchema
 import { linkBot, sendMessage } from '../helpers/bot.js';
 import { buildCustomer, buildTransaction } from '../helpers/records.js';
 import { startTestServer } from '../helpers/testServer.js';
-import { arbitraryText } from './invalidValues.js';
+import { textArbitrary } from './invalidValues.js';
 import { FAULT_SEED, FAULT_TEST_OPTIONS, sampleValues } from './settings.js';
 
 const wordArbitrary = fc.oneof(
-  arbitraryText,
+  textArbitrary,
   fc.nat().map(String),
   fc.constantFrom('Ada', '3k', 'N3,000', '000', '0803', '+234', '08031234567', '-'),
 );

@@ -7,7 +7,7 @@ const VALID_FORMAT_VALUES: Record<string, string> = {
   'date-time': '2027-01-09T08:00:00.000Z',
 };
 
-export const arbitraryText = fc.oneof(
+export const textArbitrary = fc.oneof(
   fc.string({ unit: 'binary' }),
   fc.constantFrom('\0', '\ud800', "' or 1=1 --", '__proto__', '2027-13-45', '9'.repeat(300)),
 );
@@ -16,9 +16,9 @@ const VALUES_BY_TYPE: Record<string, fc.Arbitrary<unknown>> = {
   null: fc.constant(null),
   boolean: fc.boolean(),
   number: fc.integer().map((value) => value + 0.5),
-  string: arbitraryText,
+  string: textArbitrary,
   array: fc.array(fc.jsonValue({ maxDepth: 2 })),
-  object: fc.dictionary(arbitraryText, fc.jsonValue({ maxDepth: 2 })),
+  object: fc.dictionary(textArbitrary, fc.jsonValue({ maxDepth: 2 })),
 };
 
 /** Follows a reference, and flattens the document's only kind of union: a reference or null. */
@@ -53,7 +53,7 @@ function listInvalidObjects(schema: JsonSchema): fc.Arbitrary<unknown>[] {
     ),
     ...(schema.required ?? []).map((name) => fc.constant(setProperty(name, undefined))),
     ...(schema.additionalProperties === false
-      ? [arbitraryText.map((name) => setProperty(`?${name}`, 1))]
+      ? [textArbitrary.map((name) => setProperty(`?${name}`, 1))]
       : []),
   ];
 }
@@ -72,7 +72,7 @@ export function listInvalidValues(reference: JsonSchema): fc.Arbitrary<unknown>[
     ...listInvalidObjects(schema),
   ];
   if (schema.enum ?? schema.format ?? schema.pattern) {
-    arbitraries.push(arbitraryText.map((text) => `${text} ?`));
+    arbitraries.push(textArbitrary.map((text) => `${text} ?`));
   }
   if (schema.maxLength) arbitraries.push(fc.constant('ọ'.repeat(schema.maxLength + 1)));
   if (schema.minimum !== undefined) arbitraries.push(fc.constantFrom(schema.minimum - 1, -1e300));

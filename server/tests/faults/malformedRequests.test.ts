@@ -9,7 +9,7 @@ import { dumpDatabase } from '../helpers/dumpDatabase.js';
 import { startGoogleIssuer } from '../helpers/googleIssuer.js';
 import { operations, type DocumentedOperation } from '../helpers/openApiOperations.js';
 import { WEBHOOK_SECRETS } from '../helpers/testServer.js';
-import { arbitraryText, buildValidValue, listInvalidValues } from './invalidValues.js';
+import { buildValidValue, listInvalidValues, textArbitrary } from './invalidValues.js';
 import { FAULT_SEED, FAULT_TEST_OPTIONS, sampleValues } from './settings.js';
 
 /** About 1 MiB of concatenated gzip members that inflate to 1 GiB. */
@@ -92,7 +92,7 @@ describe.each(operations)(`$method $path (seed ${FAULT_SEED})`, FAULT_TEST_OPTIO
 
   if (operation.parameters?.some((parameter) => parameter.in !== 'header')) {
     it('refuses malformed parameters', async () => {
-      const values = sampleValues(arbitraryText, 15).map((text) =>
+      const values = sampleValues(textArbitrary, 15).map((text) =>
         encodeURIComponent(`?${text.toWellFormed()}`),
       );
       const body = operation.requestBody && 'audio';
@@ -156,7 +156,7 @@ describe.each(operations)(`$method $path (seed ${FAULT_SEED})`, FAULT_TEST_OPTIO
     });
 
     it('never answers 5xx to arbitrary text in its text fields', async () => {
-      const bodies = sampleValues(arbitraryText, 20).map((text) =>
+      const bodies = sampleValues(textArbitrary, 20).map((text) =>
         validJson.replaceAll('"text"', () => JSON.stringify(text)),
       );
 

@@ -9,13 +9,13 @@ export async function startDatabaseProxy() {
   const target = { host: databaseUrl.hostname, port: Number(databaseUrl.port || 5432) };
   const sockets = new Set<Socket>();
   let isAccepting = true;
-  let fatalText: string | null = null;
+  let triggerText: string | null = null;
 
   const server = createServer({ noDelay: true }, (socket) => {
     if (!isAccepting) return void socket.resetAndDestroy();
     sockets.add(socket);
     socket.on('data', (chunk) => {
-      if (fatalText && chunk.includes(fatalText)) socket.destroy();
+      if (triggerText && chunk.includes(triggerText)) socket.destroy();
     });
     pipeline(socket, connect({ ...target, noDelay: true }), socket, () => sockets.delete(socket));
   });
@@ -27,7 +27,7 @@ export async function startDatabaseProxy() {
     dropConnections,
     /** Drops each connection that sends `text`, until called with null. */
     dropConnectionsOn(text: string | null) {
-      fatalText = text;
+      triggerText = text;
     },
     startOutage() {
       isAccepting = false;

@@ -57,7 +57,7 @@ describe('types and customers', () => {
     ['rice for Alhaji Musa 3000', 'credit_sale', 'Alhaji Musa'],
     ['paid for fuel 3000', 'expense', null],
     ['sold rice for 4500', 'sale', null],
-  ])('reads who acts in %s', (text, type, customerName) => {
+  ])('reads the type and the customer of %s', (text, type, customerName) => {
     expect(parseNote(text, [])).toMatchObject({ type, customerName });
   });
 
@@ -68,15 +68,15 @@ describe('types and customers', () => {
     ['reads a name that is also an expense word', 'mechanic paid 500', ['Mechanic'], 'Mechanic'],
     ['keeps Mama Ada apart from Ada', 'rice for Mama Ada 500', ['Ada'], 'Mama Ada'],
     ['matches whole words only', 'rice for Adaeze 500', ['Ada'], 'Adaeze'],
-    ['does not take an item for the customer', 'peak milk for Bola 500', ['Peak'], 'Bola'],
-    ['does not take grammar for the customer', 'Ada don pay 500', ['Don'], 'Ada'],
-  ])('with existing customers, %s', (_behavior, text, customerNames, expectedName) => {
+    ['does not read an item as the customer', 'peak milk for Bola 500', ['Peak'], 'Bola'],
+    ['does not read an auxiliary verb as the customer', 'Ada don pay 500', ['Don'], 'Ada'],
+  ])('with existing customers, %s', (_description, text, customerNames, expectedName) => {
     expect(parseNote(text, customerNames).customerName).toBe(expectedName);
   });
 });
 
 describe('details', () => {
-  it('gives null for everything that the note does not say', () => {
+  it('returns null for each field that the note omits', () => {
     expect(parseNote('4500', [])).toEqual({
       type: 'sale',
       isTypeStated: false,

@@ -26,13 +26,13 @@ it.each([
   ['the exact name before a longer one', [ada, adaOkafor], [ada]],
   ['a longer name when none is exact', [adaOkafor], [adaOkafor]],
   ['only the namesake who owes', [settledAda, ada], [ada]],
-])('offers as payer %s', (_behavior, customers, payers) => {
+])('offers as payer %s', (_description, customers, payers) => {
   expect(suggestFromNote('ada paid me 500', customers)).toMatchObject({ kind: 'payment', payers });
 });
 
 it.each([
   ['chooses the only customer with the name', [ada], { kind: 'existing', id: 'ada' }],
   ['leaves the choice between namesakes open', [ada, settledAda], { kind: 'typed' }],
-])('for a credit sale, %s', (_behavior, customers, customer) => {
+])('for a credit sale, %s', (_description, customers, customer) => {
   expect(suggestFromNote('rice for Ada 500', customers)).toMatchObject({ note: { customer } });
 });

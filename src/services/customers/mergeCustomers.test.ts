@@ -59,7 +59,7 @@ it('marks only the moved rows pending, with a newer updatedAt', async () => {
   ).toEqual([{ id: sourceSale.id, updatedAt: NOW + 1 }]);
 });
 
-it('gives the target a deleted row that is brought back later', async () => {
+it('assigns to the target a row that is undeleted later', async () => {
   await deleteTransaction(ledger, sourceSale.id);
   await mergeIntoTarget();
 

@@ -73,7 +73,7 @@ it('lets an edit lower a payment while the balance is negative', async () => {
   expect(await ledger.getCustomer(customerId)).toMatchObject({ balance: -500_00 });
 });
 
-it('refuses to bring back a payment that no longer fits the balance', async () => {
+it('refuses to undelete a payment that exceeds the balance', async () => {
   const payment = await ledger.addPayment(customerId, 2_000_00);
   await deleteTransaction(ledger, payment.id);
   await ledger.addPayment(customerId, 2_000_00);

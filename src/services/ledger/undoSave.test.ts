@@ -39,7 +39,7 @@ it('keeps a customer who existed before the save', async () => {
   expect(await selectCustomers(ledger.connection)).toMatchObject([{ name: 'Ada', balance: 0 }]);
 });
 
-it('puts back the due date that a payment cleared', async () => {
+it('restores the due date that a payment cleared', async () => {
   const { customerId } = await ledger.addCreditSale('Ada', 500_00, { dueDate: '2027-01-15' });
 
   await undoSave(ledger, await ledger.addPayment(customerId, 500_00));

@@ -40,7 +40,7 @@ it.each([
 it.each([
   ['2027-01-08', 'It was promised for Friday, 8 January.'],
   ['2027-01-09', 'It is promised for Saturday, 9 January.'],
-])('words the due date %s', (dueDate, expected) => {
+])('states the due date %s', (dueDate, expected) => {
   const customer = { ...DETAILS.customer, dueDate };
 
   expect(composeReminder(t, { ...DETAILS, customer }, 'gentle')).toContain(expected);

@@ -55,7 +55,7 @@ it('orders categories by amount', async () => {
 });
 
 describe('best sellers', () => {
-  it('joins cash and credit sales of an item, whatever its case and tone marks', async () => {
+  it('groups cash and credit sales of an item, whatever its case and tone marks', async () => {
     await ledger.addSale(500_00, { description: 'Ewa' });
     await ledger.addCreditSale('Ada', 1_250_00, { description: 'ẹ̀wà', quantity: 2.5 });
 

@@ -19,13 +19,13 @@ async function startAndWait(durationMs) {
   await jest.advanceTimersByTimeAsync(durationMs);
 }
 
-it('stops by itself at 60 s', async () => {
+it('stops automatically at 60 s', async () => {
   await startAndWait(70_000);
 
   expect(onRecorded.mock.calls).toMatchObject([[{ durationMs: 60_000 }]]);
 });
 
-it('keeps what was said before a call', async () => {
+it('keeps the audio recorded before an interruption', async () => {
   await startAndWait(3000);
 
   device.microphone.isRecording = false;
@@ -42,7 +42,7 @@ it('only asks for permission on the first press', async () => {
   expect(recorder.store.getState()).toMatchObject({ isRecording: false, notice: 'granted' });
 });
 
-it('frees the microphone after a release while it was opening', async () => {
+it('releases the microphone when stopped while it is starting', async () => {
   await Promise.all([recorder.start(), recorder.stop()]);
 
   expect(device.microphone.isRecording).toBe(false);

@@ -1,10 +1,3 @@
-import {
-  collectFailures,
-  dumpDatabase,
-  failStatement,
-  fillAllocatedPages,
-  limitDiskSpace,
-} from './faults';
 import { openBetterSqliteConnection } from '../../dev/node/betterSqliteConnection';
 import { applyMigrations } from '../../src/database/applyMigrations';
 import { selectCustomers } from '../../src/database/customers';
@@ -12,6 +5,13 @@ import { MIGRATIONS } from '../../src/database/migrations';
 import { importBotDebts } from '../../src/services/bot/importBotDebts';
 import { linkBot } from '../../src/services/bot/link';
 import { downloadBotDebts } from '../../src/services/bot/pendingDebts';
+import {
+  collectFailures,
+  dumpDatabase,
+  failStatement,
+  fillAllocatedPages,
+  limitDiskSpace,
+} from '../helpers/storageFaults';
 import { buildBotDebt, LINK_CODE } from '../helpers/testBot';
 import { createTestDevice } from '../helpers/testDevice';
 import { createTestLedger } from '../helpers/testLedger';
@@ -27,7 +27,7 @@ describe.each([
   ['each statement fails in turn', failStatement, { message: 'disk I/O error' }],
   ['the disk fills at each page in turn', limitDiskSpace, { code: 'storage_full' }],
 ])('when %s', (_, injectFault, expectedError) => {
-  async function expectAllOrNothing(connection, operation) {
+  async function expectAtomicity(connection, operation) {
     const expectedContents = await dumpDatabase(connection);
     const failures = await collectFailures(connection, injectFault, operation);
 
@@ -42,7 +42,7 @@ describe.each([
     const ledger = await createTestLedger();
     await fillAllocatedPages(ledger);
 
-    await expectAllOrNothing(ledger.connection, () =>
+    await expectAtomicity(ledger.connection, () =>
       ledger.addSale(500_00, { description: 'Crate of eggs' }),
     );
 
@@ -57,7 +57,7 @@ describe.each([
       dueDate: '2027-02-01',
     };
 
-    await expectAllOrNothing(ledger.connection, () => ledger.addCreditSale('Ada', 3_000_00, terms));
+    await expectAtomicity(ledger.connection, () => ledger.addCreditSale('Ada', 3_000_00, terms));
 
     expect(await selectCustomers(ledger.connection)).toMatchObject([
       { balance: 2_000_00, dueDate: '2027-02-01' },
@@ -69,7 +69,7 @@ describe.each([
     const { customerId } = await ledger.addCreditSale('Ada', 3_000_00);
     await fillAllocatedPages(ledger);
 
-    await expectAllOrNothing(ledger.connection, () => ledger.addPayment(customerId, 1_000_00));
+    await expectAtomicity(ledger.connection, () => ledger.addPayment(customerId, 1_000_00));
 
     expect(await ledger.getCustomer(customerId)).toMatchObject({ balance: 2_000_00 });
   });
@@ -84,9 +84,7 @@ describe.each([
     await downloadBotDebts(phone);
     await fillAllocatedPages(phone);
 
-    await expectAllOrNothing(phone.connection, () =>
-      importBotDebts(phone, ['b-1', 'b-2'], new Map()),
-    );
+    await expectAtomicity(phone.connection, () => importBotDebts(phone, ['b-1', 'b-2'], new Map()));
 
     expect(await phone.listTransactions({ type: 'credit_sale' })).toHaveLength(2);
   });
@@ -96,7 +94,7 @@ describe.each([
     // Writes the file's first page, because SQLite ignores a max_page_count of 0.
     await connection.executeScript('PRAGMA user_version = 0');
 
-    await expectAllOrNothing(connection, () => applyMigrations(connection, MIGRATIONS));
+    await expectAtomicity(connection, () => applyMigrations(connection, MIGRATIONS));
 
     const { connection: intactConnection } = await createTestLedger();
     expect(await dumpDatabase(connection)).toEqual(await dumpDatabase(intactConnection));
@@ -107,7 +105,7 @@ describe.each([
     await addSale(500_00);
     const scripts = [...MIGRATIONS, NEXT_MIGRATION];
 
-    await expectAllOrNothing(connection, () => applyMigrations(connection, scripts));
+    await expectAtomicity(connection, () => applyMigrations(connection, scripts));
 
     expect(await dumpDatabase(connection)).toMatchObject({
       version: [{ user_version: scripts.length }],
