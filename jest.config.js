@@ -21,13 +21,29 @@ const common = {
   setupFilesAfterEnv: ['<rootDir>/tests/setup/failOnConsole.ts'],
 };
 
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+
+/** Metro passes the same engine. Without it, Babel also compiles classes and async functions. */
+const HERMES_CALLER = { engine: 'hermes' };
+
 function createPlatformProject({ watchPlugins, ...preset }, testPatterns) {
+  const [, { caller }] = preset.transform[SCRIPT_PATTERN];
   return {
     ...preset,
     ...common,
-    transform: { ...preset.transform, '\\.css$': 'jest-expo/src/preset/assetFileTransformer.js' },
+    transform: {
+      ...preset.transform,
+      [SCRIPT_PATTERN]: ['babel-jest', { caller: { ...caller, ...HERMES_CALLER } }],
+      '\\.css$': 'jest-expo/src/preset/assetFileTransformer.js',
+    },
+    // React Native's mock components record the props of every render.
+    clearMocks: true,
     resolver: 'react-native-worklets/jest/resolver',
-    setupFilesAfterEnv: [...common.setupFilesAfterEnv, '<rootDir>/tests/setup/nativeLibraries.ts'],
+    setupFilesAfterEnv: [
+      ...common.setupFilesAfterEnv,
+      '<rootDir>/tests/setup/nativeLibraries.ts',
+      '<rootDir>/tests/setup/stackTraceLimit.ts',
+    ],
     testMatch: testPatterns.map((pattern) => `<rootDir>/${pattern}`),
   };
 }
@@ -39,18 +55,19 @@ const BOTH_PLATFORM_TESTS = [
 
 module.exports = {
   testTimeout: 120_000,
-  // The default leaves one core idle, which is half of a two-core machine.
-  maxWorkers: '100%',
   projects: [
     {
       ...common,
       displayName: 'Node',
       transform: {
-        '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
+        [SCRIPT_PATTERN]: [
+          'babel-jest',
+          { caller: HERMES_CALLER, configFile: false, presets: ['babel-preset-expo'] },
+        ],
       },
       testMatch: ['**/*.test.ts', '!**/src/device/**'],
     },
-    createPlatformProject(androidPreset, [...BOTH_PLATFORM_TESTS, 'tests/screens/**/*.test.tsx']),
     createPlatformProject(iosPreset, BOTH_PLATFORM_TESTS),
+    createPlatformProject(androidPreset, [...BOTH_PLATFORM_TESTS, 'tests/screens/**/*.test.tsx']),
   ],
 };

@@ -1,7 +1,3 @@
-import { setUpTests } from 'react-native-reanimated';
-
-setUpTests();
-
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
