@@ -34,7 +34,7 @@ export function AddVoiceNoteCard({ transactionId }: { transactionId: string }) {
         <RecordingMeter recorder={recorder} />
       ) : (
         <View className="min-h-12 flex-1 justify-center">
-          {hasNotice ? <RecorderNotice recorder={recorder} /> : <RecordingHint />}
+          {hasNotice ? <RecorderNotice recorder={recorder} isRecordSaved /> : <RecordingHint />}
         </View>
       )}
       <RecordButton recorder={recorder} />

@@ -31,7 +31,7 @@ export function VoiceNoteCard({ transactionId, voiceNoteId }: Props) {
   });
 
   return (
-    <Card className="py-3 pl-3.5 pr-1">
+    <Card className="py-3 pl-3">
       <StoredVoiceNote id={voiceNoteId} onDelete={deleteVoiceNote} />
     </Card>
   );

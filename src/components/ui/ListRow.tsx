@@ -8,7 +8,7 @@ import type { TextColor } from '../../theme/tokens';
 const ROW_CLASS_NAME = 'min-h-[60px] flex-row items-center gap-3 px-3.5 py-2.5';
 
 const COMPACT_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
-const MAX_LINE_COUNT = 3;
+const MAX_LINE_COUNT = 4;
 
 /** Above this scale, a name of 14 letters is wider than a row at 320 dp and breaks mid-word. */
 export const MAX_TITLE_FONT_SCALE = 1.5;

@@ -16,7 +16,7 @@ export function SegmentedControl<Value>({ options, value, onChange }: OptionsPro
             aria-checked={isSelected}
             hitSlop={{ top: 4, bottom: 4 }}
             onPress={() => onChange(option.value)}
-            className="min-h-10 shrink grow items-center justify-center px-1 py-[3px] active:opacity-70"
+            className="min-h-10 shrink grow items-center justify-center px-1 py-[5px] active:opacity-70"
           >
             {isSelected && (
               <View className="absolute inset-x-0 inset-y-[3px] rounded-[9px] border border-inverse bg-surface" />

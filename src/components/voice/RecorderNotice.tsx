@@ -9,8 +9,14 @@ import { AppText } from '../ui/AppText';
 import { InlineError } from '../ui/InlineError';
 import { TextButton } from '../ui/TextButton';
 
+interface Props {
+  recorder: VoiceRecorder;
+  /** Omits the advice to save without a voice note. */
+  isRecordSaved?: boolean;
+}
+
 /** Says why the last press left no recording. */
-export function RecorderNotice({ recorder }: { recorder: VoiceRecorder }) {
+export function RecorderNotice({ recorder, isRecordSaved = false }: Props) {
   const { t } = useTranslation();
   const { links } = useRuntime();
   const { run: openSettings } = useAction(() => links.openAppSettings());
@@ -36,7 +42,9 @@ export function RecorderNotice({ recorder }: { recorder: VoiceRecorder }) {
       return (
         <View className="flex-row flex-wrap items-center justify-end gap-x-3">
           <View className="min-w-44 flex-1">
-            <InlineError message={t('voice.denied')} />
+            <InlineError
+              message={t(isRecordSaved ? 'voice.deniedOnSavedRecord' : 'voice.denied')}
+            />
           </View>
           <TextButton label={t('voice.allow')} onPress={openSettings} />
         </View>

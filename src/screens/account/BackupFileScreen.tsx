@@ -13,7 +13,6 @@ import { ScrollBody } from '../../components/ui/ScrollBody';
 import { readFileSummary } from '../../domain/backup/fileFormat';
 import { useAction } from '../../hooks/useAction';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useRestoreSheets } from '../../hooks/useRestoreSheets';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../providers/runtime';
@@ -29,7 +28,6 @@ export function BackupFileScreen({ navigation }: StackScreenProps<'BackupFile'>)
   const runtime = useRuntime();
   const offerRestore = useRestoreSheets();
   const { showErrorMessage } = useFeedback();
-  const isShortScreen = useIsShortScreen();
   const [savedFraction, setSavedFraction] = useState(0);
 
   const save = useAction(async () => {
@@ -56,7 +54,7 @@ export function BackupFileScreen({ navigation }: StackScreenProps<'BackupFile'>)
       <ScrollBody>
         <View className="grow justify-center gap-4 py-2">
           <EmptyMessage
-            icon={isShortScreen ? undefined : 'archive'}
+            icon="archive"
             title={t('backupFile.heading')}
             message={t('backupFile.message')}
           />
