@@ -1,5 +1,6 @@
 import type { AudioPlayer } from '../../src/device/audioPlayer';
 import type { Microphone } from '../../src/device/microphone';
+import { translateStorageError } from '../../src/device/storageErrors';
 import type { VoiceFiles } from '../../src/device/voiceFiles';
 
 const openCache = () => caches.open('voice');
@@ -16,7 +17,11 @@ export const browserVoiceFiles: VoiceFiles = {
   hasFile: async (fileName) => (await (await openCache()).match(`/${fileName}`)) !== undefined,
   readFile: async (fileName) => new Uint8Array(await (await readBlob(fileName)).arrayBuffer()),
   async writeFile(fileName, bytes) {
-    await (await openCache()).put(`/${fileName}`, new Response(bytes.slice()));
+    try {
+      await (await openCache()).put(`/${fileName}`, new Response(bytes.slice()));
+    } catch (error) {
+      throw translateStorageError(error);
+    }
   },
   async deleteFile(fileName) {
     await (await openCache()).delete(`/${fileName}`);

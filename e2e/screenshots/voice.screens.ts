@@ -3,12 +3,16 @@ import { test } from './support/fixtures';
 /** Long enough to count as a press, and too short for a voice note. */
 const tapRecordButton = (app) => app.getControl(app.t('voice.record')).click({ delay: 100 });
 
-/** Holds the microphone until the meter shows two seconds, and captures the screen meanwhile. */
-async function captureRecording(app) {
+/** Holds the microphone until the meter shows two seconds. */
+async function holdRecordButton(app) {
   await app.page.context().grantPermissions(['microphone']);
   await app.getControl(app.t('voice.record')).hover();
   await app.page.mouse.down();
   await app.page.getByText(/^0:(?!0[01])\d\d \/ 1:00/).waitFor();
+}
+
+async function captureRecording(app) {
+  await holdRecordButton(app);
   await app.captureScreen('recording');
   await app.page.mouse.up();
   await app.getControl(app.t('voice.play')).waitFor();
@@ -28,6 +32,23 @@ async function corruptVoiceFiles() {
   for (const request of await cache.keys()) await cache.put(request, new Response('not audio'));
 }
 
+/** Runs in the page. */
+function failNextCacheWrite() {
+  const { put } = Cache.prototype;
+  Cache.prototype.put = async () => {
+    Cache.prototype.put = put;
+    throw new Error('ENOSPC (No space left on device)');
+  };
+}
+
+/** Runs in the page. */
+function reportPermissionPromptOnce() {
+  navigator.permissions.query = async () => {
+    delete navigator.permissions.query;
+    return { state: 'prompt' };
+  };
+}
+
 test('voice on the form', async ({ app }) => {
   await app.startWithEmptyLedger();
   await app.pressButton('ledger.actions.sale');
@@ -40,6 +61,17 @@ test('voice on the form', async ({ app }) => {
   await tapRecordButton(app);
   await app.waitForText('voice.tooShort');
   await app.captureScreen('too-short');
+
+  await app.page.evaluate(failNextCacheWrite);
+  await holdRecordButton(app);
+  await app.page.mouse.up();
+  await app.scrollToText('errors.storage_full');
+  await app.captureScreen('storage-full');
+
+  await app.page.evaluate(reportPermissionPromptOnce);
+  await tapRecordButton(app);
+  await app.waitForText('voice.granted');
+  await app.captureScreen('granted');
 
   await app.page.evaluate(() => {
     navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('microphone in use'));

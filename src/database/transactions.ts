@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 
 import { markChanged } from './changeTracking';
 import { selectSingleRow } from './selectSingleRow';
@@ -20,6 +20,17 @@ export function selectTransaction(connection: SqlConnection, id: string): Promis
     connection,
     sql`SELECT ${TRANSACTION_COLUMNS} FROM transactions WHERE id = ${id}`,
   );
+}
+
+/** Returns the earliest `occurredAt` of the ledger or of one customer, or null without rows. */
+export async function selectFirstOccurrence(connection: SqlConnection, customerId?: string) {
+  const { occurredAt } = await selectSingleRow<{ occurredAt: number | null }>(
+    connection,
+    sql`
+      SELECT min(occurredAt) AS occurredAt FROM transactions
+      WHERE deletedAt IS NULL ${customerId ? sql`AND customerId = ${customerId}` : empty}`,
+  );
+  return occurredAt;
 }
 
 /** Returns the latest `occurredAt` of a customer's rows in `range`, or null without any. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { customerNameSchema, optionalPhoneSchema, phoneSchema } from './validation';
+import { customerNameSchema, optionalPhoneSchema } from './validation';
 
 export const customerFormSchema = z.object({
   name: customerNameSchema,
@@ -12,5 +12,3 @@ export type CustomerDetails = z.output<typeof customerFormSchema>;
 
 /** A reminder can go without a number, because the messaging app then asks for the recipient. */
 export const reminderFormSchema = z.object({ phone: optionalPhoneSchema });
-
-export const callFormSchema = z.object({ phone: phoneSchema });

@@ -5,5 +5,5 @@ import { amountTextSchema } from './validation';
 
 export const openingBalanceFormSchema = customerFormSchema.extend({ amount: amountTextSchema });
 
-export type OpeningBalanceInput = z.input<typeof openingBalanceFormSchema>;
-export type OpeningBalanceValues = z.output<typeof openingBalanceFormSchema>;
+export type OpeningBalanceFormValues = z.input<typeof openingBalanceFormSchema>;
+export type OpeningBalanceDetails = z.output<typeof openingBalanceFormSchema>;

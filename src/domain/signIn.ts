@@ -1,13 +1,7 @@
-import { z } from 'zod';
-
-import { phoneSchema } from './validation';
-
 export const SMS_CODE_LENGTH = 6;
 
 /** Whether a proven identity starts a session, or is added to the signed-in account. */
 export type CredentialPurpose = 'signIn' | 'link';
-
-export const phoneFormSchema = z.object({ phone: phoneSchema });
 
 /** Keeps the code's digits from typed text, or from a whole pasted SMS. */
 export function extractSmsCode(text: string): string {

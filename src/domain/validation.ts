@@ -71,6 +71,8 @@ export const optionalPhoneSchema = z
 
 export const phoneSchema = optionalPhoneSchema.pipe(z.string('phone_invalid'));
 
+export const phoneFormSchema = z.object({ phone: phoneSchema });
+
 /** Returns the parsed value, or throws the first issue as a LedgerError. */
 export function validateInput<Output, Input>(
   schema: z.ZodType<Output, Input>,

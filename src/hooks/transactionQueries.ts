@@ -1,9 +1,10 @@
 import { useQuery, type QueryClient } from '@tanstack/react-query';
 
 import { useLedgerPages, useLedgerQuery } from './useLedgerQuery';
+import { selectDeletedTransactionPage } from '../database/deletedTransactions';
 import { selectFrequentItems } from '../database/frequentItems';
 import { selectCustomerLedgerPage } from '../database/transactionPages';
-import { selectTransaction } from '../database/transactions';
+import { selectFirstOccurrence, selectTransaction } from '../database/transactions';
 import {
   createPage,
   PAGE_SIZE,
@@ -11,7 +12,7 @@ import {
   type Page,
   type TransactionFilter,
 } from '../domain/listing';
-import type { TransactionType } from '../domain/records';
+import type { Transaction, TransactionType } from '../domain/records';
 import type { EntryType } from '../domain/transactionKinds';
 import { LEDGER_QUERY_KEY, useRuntime } from '../providers/runtime';
 import { useSetting } from '../providers/SettingsProvider';
@@ -56,6 +57,16 @@ export function useCustomerLedgerPages(customerId: string) {
       const request = { cursor, limit: PAGE_SIZE };
       return createPage(await selectCustomerLedgerPage(connection, customerId, request), PAGE_SIZE);
     },
+  );
+}
+
+export function useDeletedTransactionPages() {
+  return useLedgerPages<Page<Transaction>>(['deletedTransactions'], selectDeletedTransactionPage);
+}
+
+export function useFirstOccurrence(customerId?: string) {
+  return useLedgerQuery(['firstOccurrence', customerId], (connection) =>
+    selectFirstOccurrence(connection, customerId),
   );
 }
 

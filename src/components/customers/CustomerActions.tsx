@@ -29,10 +29,14 @@ export function CustomerActions({ customer }: { customer: Customer }) {
   return (
     <View className="flex-row gap-2 px-4 pb-1 pt-4">
       {customer.balance > 0 && (
-        <ActionTile icon="logo-whatsapp" label={t('reminder.remind')} onPress={openReminderSheet} />
+        <CustomerActionTile
+          icon="logo-whatsapp"
+          label={t('reminder.remind')}
+          onPress={openReminderSheet}
+        />
       )}
-      <ActionTile icon="call-outline" label={t('reminder.call')} onPress={callCustomer} />
-      <ActionTile
+      <CustomerActionTile icon="call-outline" label={t('reminder.call')} onPress={callCustomer} />
+      <CustomerActionTile
         icon="document-text-outline"
         label={t('statement.title')}
         onPress={openStatementSheet}
@@ -41,13 +45,13 @@ export function CustomerActions({ customer }: { customer: Customer }) {
   );
 }
 
-interface ActionTileProps {
+interface CustomerActionTileProps {
   icon: IconName;
   label: string;
   onPress: () => void;
 }
 
-function ActionTile({ icon, label, onPress }: ActionTileProps) {
+function CustomerActionTile({ icon, label, onPress }: CustomerActionTileProps) {
   return (
     <Pressable
       role="button"

@@ -14,6 +14,7 @@ import { Button } from '../ui/Button';
 import { DiscardGuard } from '../ui/DiscardGuard';
 import { FormTextField } from '../ui/FormTextField';
 import { ScrollBody } from '../ui/ScrollBody';
+import { PHONE_FIELD_PROPS } from '../ui/TextField';
 
 interface Props {
   /** The customer being edited. */
@@ -48,8 +49,7 @@ export function CustomerForm({ customerId, defaultValues, onSave }: Props) {
           control={form.control}
           name="phone"
           label={t('customers.optionalPhone')}
-          icon="call-outline"
-          inputMode="tel"
+          {...PHONE_FIELD_PROPS}
           onSubmitEditing={() => submit()}
         />
         <NamesakeList name={name} excludedId={customerId} />

@@ -2,14 +2,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { callFormSchema } from '../../domain/customerForm';
 import type { Customer } from '../../domain/records';
+import { phoneFormSchema } from '../../domain/validation';
 import { useAction } from '../../hooks/useAction';
 import { useRuntime } from '../../providers/runtime';
 import { editCustomer } from '../../services/customers/saveCustomer';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
 import { Sheet } from '../ui/Sheet';
+import { PHONE_FIELD_PROPS } from '../ui/TextField';
 
 interface Props {
   customer: Customer;
@@ -20,7 +21,7 @@ interface Props {
 export function PhoneSheet({ customer: { id, name }, onSaved }: Props) {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const form = useForm({ defaultValues: { phone: '' }, resolver: zodResolver(callFormSchema) });
+  const form = useForm({ defaultValues: { phone: '' }, resolver: zodResolver(phoneFormSchema) });
 
   async function savePhone({ phone }: { phone: string }) {
     await editCustomer(runtime, id, { phone });
@@ -34,8 +35,7 @@ export function PhoneSheet({ customer: { id, name }, onSaved }: Props) {
         control={form.control}
         name="phone"
         label={t('customers.phone')}
-        icon="call-outline"
-        inputMode="tel"
+        {...PHONE_FIELD_PROPS}
         autoFocus
         onSubmitEditing={() => submit()}
       />

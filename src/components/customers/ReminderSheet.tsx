@@ -24,7 +24,7 @@ import { FormTextField } from '../ui/FormTextField';
 import { OptionChips } from '../ui/OptionChips';
 import { createOptions } from '../ui/options';
 import { Sheet } from '../ui/Sheet';
-import { TextField } from '../ui/TextField';
+import { PHONE_FIELD_PROPS, TextField } from '../ui/TextField';
 
 interface Props {
   details: ReminderDetails;
@@ -63,8 +63,7 @@ export function ReminderSheet({ details, onDone }: Props) {
           name="phone"
           label={t('customers.phone')}
           hint={t('reminder.phoneHint')}
-          icon="call-outline"
-          inputMode="tel"
+          {...PHONE_FIELD_PROPS}
         />
       )}
       <View className="flex-row flex-wrap items-center gap-x-2">

@@ -11,7 +11,7 @@ import { translateFieldError } from '../../i18n/errorMessages';
 import { TextField } from '../ui/TextField';
 
 /** Edits the form's `customer`: a typed name, with suggestions until one is chosen. */
-export function CustomerField() {
+export function CustomerField({ isSaleSaved }: { isSaleSaved: boolean }) {
   const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
   const {
@@ -38,7 +38,11 @@ export function CustomerField() {
         value={choice.name}
         onChangeText={(name) => onChange({ kind: 'typed', name })}
         errorMessage={translateFieldError(t, error)}
-        trailing={namesakes && <CustomerStatusBadge choice={choice} namesakes={namesakes} />}
+        trailing={
+          namesakes && (
+            <CustomerStatusBadge choice={choice} namesakes={namesakes} isSaleSaved={isSaleSaved} />
+          )
+        }
       />
       {choice.kind === 'typed' && (
         <CustomerSuggestions typedName={choice.name} onChoose={handleChoose} />

@@ -10,10 +10,12 @@ interface Props {
   choice: CustomerChoice;
   /** The customers who have the chosen name. */
   namesakes: Customer[];
+  /** A saved sale is itself part of the balance, so the badge omits "already". */
+  isSaleSaved: boolean;
 }
 
 /** Says whom the sale will be saved for: a new customer, or one who already owes. */
-export function CustomerStatusBadge({ choice, namesakes }: Props) {
+export function CustomerStatusBadge({ choice, namesakes, isSaleSaved }: Props) {
   const { t } = useTranslation();
   const { formatAmount, formatBalance } = useFormatters();
   const matches = namesakes.filter(
@@ -24,11 +26,13 @@ export function CustomerStatusBadge({ choice, namesakes }: Props) {
   function renderBadge(customer: Customer | undefined) {
     if (!customer) return <Badge tone="brand" label={t('entry.newCustomer')} />;
     const { balance } = customer;
-    return balance > 0 ? (
-      <Badge tone="warning" label={t('entry.alreadyOwes', { amount: formatAmount(balance) })} />
-    ) : (
-      <Badge tone={balance === 0 ? 'positive' : 'brand'} label={formatBalance(balance)} />
-    );
+    if (balance <= 0) {
+      return <Badge tone={balance === 0 ? 'positive' : 'brand'} label={formatBalance(balance)} />;
+    }
+    const label = isSaleSaved
+      ? formatBalance(balance)
+      : t('entry.alreadyOwes', { amount: formatAmount(balance) });
+    return <Badge tone="warning" label={label} />;
   }
   return <View className="max-w-[50%] py-1">{renderBadge(matches[0])}</View>;
 }

@@ -8,9 +8,13 @@ import type { Customer } from '../../domain/records';
 import { foldText } from '../../domain/text';
 import { useCustomerSuggestions } from '../../hooks/customerQueries';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { joinDetails } from '../ui/joinDetails';
+
+/** Leaves room for a balance of ₦100,000,000 at 320 dp. */
+const MAX_NARROW_NAME_LENGTH = 14;
 
 interface Props {
   typedName: string;
@@ -21,6 +25,7 @@ export function CustomerSuggestions({ typedName, onChoose }: Props) {
   const { t } = useTranslation();
   const { formatBalance } = useFormatters();
   const { data: customers } = useCustomerSuggestions(typedName);
+  const maxNameLength = useIsNarrowScreen() ? MAX_NARROW_NAME_LENGTH : undefined;
   if (!customers?.length) return null;
 
   const countNamesakes = (name: string) =>
@@ -39,7 +44,7 @@ export function CustomerSuggestions({ typedName, onChoose }: Props) {
           <Chip
             key={customer.id}
             icon="person-circle-outline"
-            label={shortenChipLabel(customer.name)}
+            label={shortenChipLabel(customer.name, maxNameLength)}
             caption={describeCustomer(customer)}
             onPress={() => onChoose({ kind: 'existing', id: customer.id, name: customer.name })}
           />

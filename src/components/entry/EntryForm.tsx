@@ -63,7 +63,7 @@ export function EntryForm({ mode, defaultValues, onSave }: Props) {
         isFromNote={isFromNote}
         saveButton={<EntrySaveButton tone={tone} isBusy={isSubmitting} onPress={saveForm} />}
       >
-        {isCreditSale && <CustomerField />}
+        {isCreditSale && <CustomerField isSaleSaved={mode === 'edit'} />}
         {!isFromNote && <ItemChips type={type} />}
         <VoiceNoteField recorder={recorder} />
         <ItemFields

@@ -7,6 +7,7 @@ import { useEntryChanges } from './useEntryChanges';
 import type { EntryFormValues } from '../../domain/entryForm';
 import { applyQuantity } from '../../domain/entryItems';
 import type { EntryType } from '../../domain/transactionKinds';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { translateFieldError } from '../../i18n/errorMessages';
 import { InlineError } from '../ui/InlineError';
 import { TextField } from '../ui/TextField';
@@ -19,6 +20,7 @@ interface Props {
 
 export function ItemFields({ type, trailing }: Props) {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const applyChanges = useEntryChanges();
   const {
     field: { ref: descriptionRef, value: description, onChange: setDescription },
@@ -38,7 +40,7 @@ export function ItemFields({ type, trailing }: Props) {
             ref={descriptionRef}
             isLabelHidden
             label={descriptionLabel}
-            placeholder={descriptionLabel}
+            placeholder={isNarrowScreen ? t('entry.itemShort') : descriptionLabel}
             value={description}
             onChangeText={setDescription}
             isInvalid={descriptionState.invalid}
@@ -51,6 +53,7 @@ export function ItemFields({ type, trailing }: Props) {
             label={t('entry.quantity')}
             placeholder={t('entry.quantityShort')}
             inputMode="decimal"
+            maxFontSizeMultiplier={1.1}
             selectTextOnFocus
             value={quantity}
             onChangeText={(text) => applyChanges((values) => applyQuantity(values, text))}

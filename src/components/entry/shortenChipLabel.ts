@@ -1,6 +1,5 @@
-const LONG_LABEL = /^(.{22}).{3,}$/u;
-
 /** Shortens a long name, so that the amount after it and the next chip stay on screen. */
-export function shortenChipLabel(label: string): string {
-  return label.replace(LONG_LABEL, '$1…');
+export function shortenChipLabel(label: string, maxLength = 24): string {
+  const characters = Array.from(label);
+  return characters.length > maxLength ? `${characters.slice(0, maxLength - 2).join('')}…` : label;
 }

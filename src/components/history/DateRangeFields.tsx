@@ -7,7 +7,7 @@ import {
   RANGE_PRESETS,
   type DateRange,
 } from '../../domain/dates';
-import { useFirstOccurrence } from '../../hooks/useFirstOccurrence';
+import { useFirstOccurrence } from '../../hooks/transactionQueries';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../providers/TodayProvider';
 import { Chip } from '../ui/Chip';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { CustomerChoice } from '../../domain/drafts';
 import { formatNaira } from '../../domain/money';
-import type { OpeningBalanceValues } from '../../domain/openingBalanceForm';
+import type { OpeningBalanceDetails } from '../../domain/openingBalanceForm';
 import type { Customer } from '../../domain/records';
 import { CustomerRow } from '../customers/CustomerRow';
 import { Button } from '../ui/Button';
@@ -11,7 +11,7 @@ import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 
 interface Props {
-  values: OpeningBalanceValues;
+  values: OpeningBalanceDetails;
   namesakes: Customer[];
   onClose: (choice?: CustomerChoice) => void;
 }

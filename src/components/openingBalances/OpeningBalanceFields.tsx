@@ -1,12 +1,16 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { OpeningBalanceInput, OpeningBalanceValues } from '../../domain/openingBalanceForm';
+import type {
+  OpeningBalanceFormValues,
+  OpeningBalanceDetails,
+} from '../../domain/openingBalanceForm';
 import { DiscardGuard } from '../ui/DiscardGuard';
 import { FormTextField } from '../ui/FormTextField';
+import { PHONE_FIELD_PROPS } from '../ui/TextField';
 
 interface Props {
-  form: UseFormReturn<OpeningBalanceInput, unknown, OpeningBalanceValues>;
+  form: UseFormReturn<OpeningBalanceFormValues, unknown, OpeningBalanceDetails>;
   onSubmit: () => void;
 }
 
@@ -41,8 +45,7 @@ export function OpeningBalanceFields({ form, onSubmit }: Props) {
         {...commonProps}
         name="phone"
         label={t('customers.optionalPhone')}
-        icon="call-outline"
-        inputMode="tel"
+        {...PHONE_FIELD_PROPS}
         enterKeyHint="done"
         onSubmitEditing={() => onSubmit()}
       />

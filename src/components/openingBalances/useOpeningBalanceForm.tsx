@@ -8,7 +8,7 @@ import { selectCustomersByName } from '../../database/customers';
 import type { CustomerChoice } from '../../domain/drafts';
 import {
   openingBalanceFormSchema,
-  type OpeningBalanceValues,
+  type OpeningBalanceDetails,
 } from '../../domain/openingBalanceForm';
 import { useAction } from '../../hooks/useAction';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -41,7 +41,9 @@ export function useOpeningBalanceForm() {
   }, [lastSave, reset, setFocus]);
 
   /** A known name may be a line copied twice, so the merchant decides. Undefined cancels. */
-  async function chooseCustomer(values: OpeningBalanceValues): Promise<CustomerChoice | undefined> {
+  async function chooseCustomer(
+    values: OpeningBalanceDetails,
+  ): Promise<CustomerChoice | undefined> {
     const namesakes = await runtime.database.read((connection) =>
       selectCustomersByName(connection, values.name),
     );

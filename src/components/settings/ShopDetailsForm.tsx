@@ -17,6 +17,7 @@ import { DiscardGuard } from '../ui/DiscardGuard';
 import { FormTextField } from '../ui/FormTextField';
 import { Notice } from '../ui/Notice';
 import { ScrollBody } from '../ui/ScrollBody';
+import { PHONE_FIELD_PROPS } from '../ui/TextField';
 
 interface Props {
   profile: BusinessProfile;
@@ -57,8 +58,7 @@ export function ShopDetailsForm({ profile, onSaved }: Props) {
           control={form.control}
           name="phone"
           label={t('shop.phone')}
-          icon="call-outline"
-          inputMode="tel"
+          {...PHONE_FIELD_PROPS}
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('paymentInstructions')}

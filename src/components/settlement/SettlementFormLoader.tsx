@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SettlementForm, type SettlementFormProps } from './SettlementForm';
 import { useCustomer } from '../../hooks/customerQueries';
+import { useCurrentQuery } from '../../hooks/useCurrentQuery';
 import { ScreenQueryView } from '../ui/ScreenQueryView';
 
 interface Props extends Omit<SettlementFormProps, 'title' | 'customer'> {
@@ -13,16 +13,10 @@ interface Props extends Omit<SettlementFormProps, 'title' | 'customer'> {
 export function SettlementFormLoader({ customerId, ...formProps }: Props) {
   const { t } = useTranslation();
   const title = formProps.previous ? t('entry.titles.edit') : t(`ledger.actions.${formProps.kind}`);
-  const { data, error, refetch, isStale, isFetchedAfterMount } = useCustomer(customerId);
-  // Just after a write, the cache still holds the previous balance while it is read again.
-  const [wasStaleAtMount] = useState(isStale);
-  const isCurrent = !wasStaleAtMount || isFetchedAfterMount;
+  const customerQuery = useCurrentQuery(useCustomer(customerId));
 
   return (
-    <ScreenQueryView
-      fallbackTitle={title}
-      query={{ data: isCurrent ? data : undefined, error, refetch }}
-    >
+    <ScreenQueryView fallbackTitle={title} query={customerQuery}>
       {(customer) => <SettlementForm title={title} customer={customer} {...formProps} />}
     </ScreenQueryView>
   );

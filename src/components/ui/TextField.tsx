@@ -7,6 +7,8 @@ import { InlineError } from './InlineError';
 import { useTheme } from '../../providers/ThemeProvider';
 import { TYPE_SCALE } from '../../theme/tokens';
 
+export const PHONE_FIELD_PROPS = { icon: 'call-outline', inputMode: 'tel' } as const;
+
 export interface TextFieldProps extends Omit<TextInputProps, 'className' | 'style'> {
   label: string;
   /** Keeps the label for screen readers only, where the placeholder names the field. */

@@ -9,8 +9,8 @@ import { EmptyMessage } from '../../components/ui/EmptyView';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollBody } from '../../components/ui/ScrollBody';
-import { TextField } from '../../components/ui/TextField';
-import { phoneFormSchema } from '../../domain/signIn';
+import { PHONE_FIELD_PROPS, TextField } from '../../components/ui/TextField';
+import { phoneFormSchema } from '../../domain/validation';
 import { useInlineAction } from '../../hooks/useInlineAction';
 import { useGoogleSignIn } from '../../hooks/useSubmitCredentials';
 import { translateFieldError } from '../../i18n/errorMessages';
@@ -61,9 +61,8 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>) 
         </View>
         <TextField
           label={t('signIn.phoneLabel')}
-          icon="call-outline"
           placeholder={EXAMPLE_PHONE}
-          inputMode="tel"
+          {...PHONE_FIELD_PROPS}
           autoComplete="tel"
           autoFocus={!showsGoogle}
           value={field.value}

@@ -7,6 +7,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import type { CustomerDetails } from '../../domain/customerForm';
 import { formatPhone } from '../../domain/phone';
 import { useCustomer } from '../../hooks/customerQueries';
+import { useCurrentQuery } from '../../hooks/useCurrentQuery';
 import { useFeedback } from '../../hooks/useFeedback';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../providers/runtime';
@@ -28,7 +29,7 @@ export function EditCustomerScreen({ navigation, route }: StackScreenProps<'Edit
   return (
     <Screen>
       <ScreenHeader title={t('customers.edit')} onBack={navigation.goBack} />
-      <QueryView query={useCustomer(customerId)}>
+      <QueryView query={useCurrentQuery(useCustomer(customerId))}>
         {({ name, phone }) => (
           <CustomerForm
             customerId={customerId}

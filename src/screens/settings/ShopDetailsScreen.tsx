@@ -5,6 +5,7 @@ import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useBusinessProfile } from '../../hooks/businessProfileQueries';
+import { useCurrentQuery } from '../../hooks/useCurrentQuery';
 import type { StackScreenProps } from '../../navigation/routes';
 
 export function ShopDetailsScreen({ navigation }: StackScreenProps<'ShopDetails'>) {
@@ -12,7 +13,7 @@ export function ShopDetailsScreen({ navigation }: StackScreenProps<'ShopDetails'
   return (
     <Screen>
       <ScreenHeader title={t('shop.title')} onBack={navigation.goBack} />
-      <QueryView query={useBusinessProfile()}>
+      <QueryView query={useCurrentQuery(useBusinessProfile())}>
         {(profile) => <ShopDetailsForm profile={profile} onSaved={navigation.goBack} />}
       </QueryView>
     </Screen>

@@ -5,7 +5,7 @@ import { EmptyView } from '../../components/ui/EmptyView';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { useDeletedTransactionPages } from '../../hooks/useDeletedTransactionPages';
+import { useDeletedTransactionPages } from '../../hooks/transactionQueries';
 import type { StackScreenProps } from '../../navigation/routes';
 
 export function DeletedRecordsScreen({ navigation }: StackScreenProps<'DeletedRecords'>) {

@@ -9,6 +9,7 @@ import type { Transaction } from '../../domain/records';
 import { getTransactionKind, isSettlementKind } from '../../domain/transactionKinds';
 import { useTransaction } from '../../hooks/transactionQueries';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useCurrentQuery } from '../../hooks/useCurrentQuery';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useOverpaymentWarning } from '../../hooks/useOverpaymentWarning';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -73,7 +74,10 @@ export function EditTransactionScreen({ navigation, route }: StackScreenProps<'E
   }
 
   return (
-    <ScreenQueryView fallbackTitle={t('entry.titles.edit')} query={useTransaction(transactionId)}>
+    <ScreenQueryView
+      fallbackTitle={t('entry.titles.edit')}
+      query={useCurrentQuery(useTransaction(transactionId))}
+    >
       {renderForm}
     </ScreenQueryView>
   );

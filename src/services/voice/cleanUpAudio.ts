@@ -3,11 +3,11 @@ import type { AppDependencies } from '../../device/dependencies';
 import { DELETED_AUDIO_RETENTION_MS, getVoiceFileName } from '../../domain/voiceNotes';
 import type { LedgerContext } from '../ledger/context';
 
-type AudioContext = LedgerContext & Pick<AppDependencies, 'voiceFiles'>;
+type VoiceContext = LedgerContext & Pick<AppDependencies, 'voiceFiles'>;
 
 /** Deletes a note's file unless a row names it. */
 export async function deleteAudioIfUnused(
-  { database, voiceFiles }: AudioContext,
+  { database, voiceFiles }: VoiceContext,
   voiceNoteId: string,
 ): Promise<void> {
   try {
@@ -19,7 +19,7 @@ export async function deleteAudioIfUnused(
 }
 
 /** Deletes expired and orphaned files. For the app's start only: an open form's file has no row. */
-export async function cleanUpAudio(context: AudioContext): Promise<void> {
+export async function cleanUpAudio(context: VoiceContext): Promise<void> {
   const deletedBefore = context.getCurrentTime() - DELETED_AUDIO_RETENTION_MS;
   const usedFileNames = await context.database.writeSilently(async (connection) => {
     await clearExpiredLocalPaths(connection, deletedBefore);
