@@ -1,9 +1,9 @@
-import { ApiError } from '../../src/api/errors';
 import { clearLocalData } from '../../src/services/account/clearLocalData';
 import { loadAccountState } from '../../src/services/account/context';
 import { reloadAccount, requestPhoneCode } from '../../src/services/account/signIn';
 import { deleteAccount, signOut, signOutOtherPhones } from '../../src/services/account/signOut';
 import { releaseLedger, skipRestore } from '../../src/services/backup/restoreOffer';
+import { loseResponse } from '../helpers/apiFaults';
 import { addVoiceNote } from '../helpers/backupRecords';
 import { createTestLedger } from '../helpers/testLedger';
 import { createSignedInPhone } from '../helpers/testPhone';
@@ -14,8 +14,6 @@ beforeEach(async () => {
   await addVoiceNote(phone, (await phone.addCreditSale('Ada', 3_000_00)).id);
   await phone.backUp();
 });
-
-const loseResponse = () => Promise.reject(new ApiError('network_failed', 'lost'));
 
 describe('the session', () => {
   it('is refreshed once for two calls that get a 401 together', async () => {
@@ -37,13 +35,19 @@ describe('the session', () => {
     expect(await reloadAccount(phone)).toMatchObject({ googleLinked: true });
   });
 
-  it('ends, and the records stay, when another phone signs this one out', async () => {
-    await signOutOtherPhones(await createSignedInPhone(phone.server));
+  describe('after another phone signs this one out', () => {
+    beforeEach(async () => {
+      await signOutOtherPhones(await createSignedInPhone(phone.server));
+      await expect(phone.backUp()).rejects.toMatchObject({ code: 'unauthorized' });
+    });
 
-    await expect(phone.backUp()).rejects.toMatchObject({ code: 'unauthorized' });
+    it('has ended', () => {
+      expect(phone.getSession()).toBeNull();
+    });
 
-    expect(phone.getSession()).toBeNull();
-    expect(await phone.listAmounts()).toEqual([3_000_00]);
+    it('leaves the records on the phone', async () => {
+      expect(await phone.listAmounts()).toEqual([3_000_00]);
+    });
   });
 
   it('ends offline without a request', async () => {

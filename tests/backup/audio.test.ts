@@ -21,13 +21,19 @@ beforeEach(async () => {
 });
 
 describe('upload', () => {
-  it('sends the records first, and counts a failed file as waiting', async () => {
-    uploadMedia.mockRejectedValue(new ApiError('offline', 'no network'));
+  describe('of a file that fails', () => {
+    beforeEach(async () => {
+      uploadMedia.mockRejectedValue(new ApiError('offline', 'no network'));
+      await expect(phone.backUp()).rejects.toThrow();
+    });
 
-    await expect(phone.backUp()).rejects.toThrow();
+    it('has sent the records first', async () => {
+      expect((await phone.server.readBackup()).transactions).toHaveLength(1);
+    });
 
-    expect((await phone.server.readBackup()).transactions).toHaveLength(1);
-    expect((await phone.getState()).pendingCount).toBe(1);
+    it('counts the file as pending', async () => {
+      expect((await phone.getState()).pendingCount).toBe(1);
+    });
   });
 
   it('sends a file once', async () => {

@@ -6,9 +6,8 @@ import { deleteCustomer } from '../../src/services/customers/deleteCustomer';
 import { deleteTransaction } from '../../src/services/ledger/deletion';
 import { addSales, addVoiceNote, editSale } from '../helpers/backupRecords';
 import { createSignedInPhone, runTimersUntilSettled } from '../helpers/testPhone';
+import { DAY_MS } from '../helpers/time';
 import { buildWireTransaction } from '../helpers/wireRecords';
-
-const DAY_MS = 86_400_000;
 
 let phone;
 let otherPhone;

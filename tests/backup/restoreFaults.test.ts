@@ -24,7 +24,7 @@ beforeEach(async () => {
 const dumpState = async () => [await phone.dumpLedger(), await phone.getState()];
 
 /** Crashes `operation` at its first statement, then its second, until it commits. */
-async function expectAllOrNothing(operation) {
+async function expectAtomicity(operation) {
   const expectedState = await dumpState();
   for (let statementCount = 0; ; statementCount++) {
     phone.connection.crashAfter(statementCount);
@@ -45,13 +45,13 @@ describe.each([
   it('from the server', async () => {
     await phone.signIn();
 
-    await expectAllOrNothing(() => phone.restore(mode));
+    await expectAtomicity(() => phone.restore(mode));
 
     expect(await phone.listAmounts()).toEqual(expectedAmounts);
   });
 
   it('from a file', async () => {
-    await expectAllOrNothing(() => phone.restoreFile(file, mode));
+    await expectAtomicity(() => phone.restoreFile(file, mode));
 
     expect(await phone.listAmounts()).toEqual(expectedAmounts);
   });
@@ -60,7 +60,7 @@ describe.each([
 it('keeps the undo copy through a crash at each statement of an undo', async () => {
   await phone.restoreFile(file, 'replace');
 
-  await expectAllOrNothing(() => phone.undoReplace());
+  await expectAtomicity(() => phone.undoReplace());
 
   expect(await phone.listAmounts()).toEqual([150_00, 900_00, 3_000_00]);
 });

@@ -6,6 +6,7 @@ import { startAutomaticBackup } from '../../src/services/backup/automaticBackup'
 import { restoreFromServer } from '../../src/services/backup/restoreFromServer';
 import { fetchBackupSummary } from '../../src/services/backup/restoreOffer';
 import { deleteTransaction } from '../../src/services/ledger/deletion';
+import { loseResponse } from '../helpers/apiFaults';
 import { addSales, editSale } from '../helpers/backupRecords';
 import { createSignedInPhone, listAmounts, runTimersUntilSettled } from '../helpers/testPhone';
 
@@ -19,7 +20,6 @@ afterEach(() => jest.useRealTimers());
 const listServerAmounts = async () => listAmounts((await phone.server.readBackup()).transactions);
 const listSentCollections = () =>
   phone.api.uploadRecords.mock.calls.flatMap(([, body]) => Object.keys(decompressPage(body)));
-const loseResponse = () => Promise.reject(new ApiError('network_failed', 'lost'));
 
 it('sends an edit made during its upload', async () => {
   const sale = await phone.addSale(3_000_00);
@@ -134,16 +134,22 @@ it.each([
   expect(await phone.getState()).toMatchObject({ pendingCount: 1, lastBackupAt: null });
 });
 
-it('sends the rest of a refused page, and counts the refused rows', async () => {
-  const { id } = await phone.addSale(100_00);
-  await phone.addSale(200_00);
-  const refusal = new ApiError('record_quota_exceeded', 'full', { rejectedIds: [id] });
-  jest.spyOn(phone.api, 'uploadRecords').mockRejectedValueOnce(refusal);
+describe('a page with a refused row', () => {
+  beforeEach(async () => {
+    const { id } = await phone.addSale(100_00);
+    await phone.addSale(200_00);
+    const refusal = new ApiError('record_quota_exceeded', 'full', { rejectedIds: [id] });
+    jest.spyOn(phone.api, 'uploadRecords').mockRejectedValueOnce(refusal);
+    await phone.backUp();
+  });
 
-  await phone.backUp();
+  it('is sent again without that row', async () => {
+    expect(await listServerAmounts()).toEqual([200_00]);
+  });
 
-  expect(await listServerAmounts()).toEqual([200_00]);
-  expect(phone.backupStore.getState().rejectedCount).toBe(1);
+  it('adds that row to the rejected count', () => {
+    expect(phone.backupStore.getState().rejectedCount).toBe(1);
+  });
 });
 
 it('counts a refused business profile', async () => {
