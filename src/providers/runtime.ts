@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 
 import { createRequiredContext } from './createRequiredContext';
 import { openDatabase, type Database } from '../database/database';
@@ -34,6 +34,8 @@ export async function createRuntime(
 }
 
 function createQueryClient(database: Database): QueryClient {
+  // The default is a timer, which lets a frame with the previous figures be drawn first.
+  notifyManager.setScheduler(queueMicrotask);
   const queryClient = new QueryClient({
     // The default network mode pauses while offline, and these queries read a local database.
     defaultOptions: {

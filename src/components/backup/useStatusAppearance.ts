@@ -28,27 +28,42 @@ export function useStatusAppearance() {
   const { status, ledger, lastError, rejectedCount } = useBackupState();
   const phone = useSession()?.phone;
 
-  const waiting = t('backup.waiting', { count: ledger.pendingCount });
+  const formatWaiting = () => t('backup.waiting', { count: ledger.pendingCount });
   const lastBackup = ledger.lastBackupAt === null ? null : formatDayAndTime(ledger.lastBackupAt);
-  const texts: Record<BackupStatus, { title: string; detail: string }> = {
-    restoring: { title: t('restore.running'), detail: t('restore.runningMessage') },
-    signedOut: { title: t('backup.signedOut'), detail: t('backup.signedOutDetail') },
-    setupPending: { title: t('backup.setupPending'), detail: t('backup.setupPendingDetail') },
-    running: { title: t('backup.running'), detail: ledger.pendingCount > 0 ? waiting : '' },
-    offline: { title: waiting, detail: t('backup.offlineDetail') },
-    failed: { title: t('backup.failed'), detail: translateError(t, lastError) },
-    rejected: {
-      title: t('backup.rejected', { count: rejectedCount }),
-      detail: t('backup.rejectedDetail'),
-    },
-    waiting: {
-      title: waiting,
-      detail: lastBackup === null ? '' : t('backup.lastBackup', { time: lastBackup }),
-    },
-    backedUp: {
-      title: t('backup.backedUp'),
-      detail: joinDetails([lastBackup, phone ? formatPhone(phone) : t('account.google')]),
-    },
-  };
-  return { ...ICONS[status], ...texts[status] };
+
+  function describeStatus(): { title: string; detail: string } {
+    switch (status) {
+      case 'restoring':
+        return { title: t('restore.running'), detail: t('restore.runningMessage') };
+      case 'signedOut':
+        return { title: t('backup.signedOut'), detail: t('backup.signedOutDetail') };
+      case 'setupPending':
+        return { title: t('backup.setupPending'), detail: t('backup.setupPendingDetail') };
+      case 'running':
+        return {
+          title: t('backup.running'),
+          detail: ledger.pendingCount > 0 ? formatWaiting() : '',
+        };
+      case 'offline':
+        return { title: formatWaiting(), detail: t('backup.offlineDetail') };
+      case 'failed':
+        return { title: t('backup.failed'), detail: translateError(t, lastError) };
+      case 'rejected':
+        return {
+          title: t('backup.rejected', { count: rejectedCount }),
+          detail: t('backup.rejectedDetail'),
+        };
+      case 'waiting':
+        return {
+          title: formatWaiting(),
+          detail: lastBackup === null ? '' : t('backup.lastBackup', { time: lastBackup }),
+        };
+      case 'backedUp':
+        return {
+          title: t('backup.backedUp'),
+          detail: joinDetails([lastBackup, phone ? formatPhone(phone) : t('account.google')]),
+        };
+    }
+  }
+  return { ...ICONS[status], ...describeStatus() };
 }
