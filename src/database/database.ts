@@ -1,4 +1,4 @@
-import { Semaphore } from 'async-mutex';
+import { Mutex } from 'async-mutex';
 
 import { applyMigrations } from './applyMigrations';
 import { MIGRATIONS } from './migrations';
@@ -10,7 +10,6 @@ type Operation<Result> = (connection: SqlConnection) => Promise<Result>;
 
 /**
  * One connection behind a queue, so that no statement joins another caller's transaction.
- * Consecutive reads run together, because each statement takes several native round trips.
  * An operation uses the connection that it receives; calling the Database from it deadlocks.
  */
 export interface Database {
@@ -23,8 +22,6 @@ export interface Database {
   subscribe: (listener: () => void) => () => void;
   close: () => Promise<void>;
 }
-
-const MAX_CONCURRENT_READS = 16;
 
 const CONNECTION_PRAGMAS = `
   PRAGMA busy_timeout = 5000;
@@ -52,14 +49,11 @@ export async function openDatabase(
 }
 
 function createDatabase(connection: SqlConnection): Database {
-  const queue = new Semaphore(MAX_CONCURRENT_READS);
+  const queue = new Mutex();
   const listeners = new Set<() => void>();
 
-  const runExclusively = <Result>(operation: () => Promise<Result>) =>
-    queue.runExclusive(operation, { weight: MAX_CONCURRENT_READS });
-
   const writeSilently: Database['writeSilently'] = (operation) =>
-    runExclusively(() => runTransaction(connection, () => operation(connection)));
+    queue.runExclusive(() => runTransaction(connection, () => operation(connection)));
 
   return {
     read: (operation) => queue.runExclusive(() => operation(connection)),
@@ -73,6 +67,6 @@ function createDatabase(connection: SqlConnection): Database {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    close: () => runExclusively(() => connection.close()),
+    close: () => queue.runExclusive(() => connection.close()),
   };
 }

@@ -14,10 +14,9 @@ export async function readDaySummary(
   debtAlertDays: number,
 ) {
   const request = { cursor: null, limit: LATEST_ROW_COUNT };
-  const [totals, debtors, latestTransactions] = await Promise.all([
-    selectTotals(connection, { range: getDayRange(day) }),
-    selectDebtors(connection),
-    selectTransactionPage(connection, {}, request),
-  ]);
-  return { totals, debts: summarizeDebts(debtors, debtAlertDays, day), latestTransactions };
+  return {
+    totals: await selectTotals(connection, { range: getDayRange(day) }),
+    debts: summarizeDebts(await selectDebtors(connection), debtAlertDays, day),
+    latestTransactions: await selectTransactionPage(connection, {}, request),
+  };
 }
