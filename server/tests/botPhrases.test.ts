@@ -40,6 +40,15 @@ describe('a unit price', () => {
     expect(parseCommand('Ada 800 each')).toMatchObject({ debt: { amount: 80_000 } });
   });
 
+  it.each([
+    'eggs 150 x 60',
+    '60 eggs 150 each',
+    '2 bags 50kg rice 45000 each',
+    '2.5 kg meat 4000 each',
+  ])('is refused without a single whole quantity: %s', (note) => {
+    expect(parseCommand(`Ada ${note}`)).toEqual({ kind: 'refusal', reason: 'ambiguousTotal' });
+  });
+
   it('is refused when the total is above the limit', () => {
     expect(parseCommand('Ada 3 x 50m')).toEqual({ kind: 'refusal', reason: 'amountTooLarge' });
   });

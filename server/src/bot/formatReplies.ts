@@ -37,6 +37,8 @@ export function formatRefusal(replies: ReplyCatalog, reason: DebtRefusal): strin
       return replies.payment;
     case 'multipleDebts':
       return replies.multipleDebts;
+    case 'ambiguousTotal':
+      return replies.ambiguousTotal;
     case 'invalidPhone':
       return replies.invalidPhone;
     case 'nameTooLong':

@@ -3,22 +3,26 @@ import { countPhraseWords, findPhraseIndex } from './matchPhrases.js';
 import {
   DEBT_PHRASES,
   LEADING_DEBT_PHRASES,
-  LEADING_UNIT_PRICE_PHRASES,
-  MULTIPLICATION_SIGNS,
   NOTE_PHRASES,
   PAYMENT_PHRASES,
-  UNIT_PRICE_PHRASES,
   UNPAID_PHRASES,
 } from './phrases.js';
 import type { BotDebt } from './schemas.js';
 import { trimPunctuation } from './text.js';
 import { tokenizeMessage, type Token } from './tokenizeMessage.js';
+import { findUnitCount } from './unitPrices.js';
 
 const TRAILING_SEPARATOR_PATTERN = /[,;:=\p{Pd}]$/u;
 
 export type DebtDetails = Pick<BotDebt, 'customerName' | 'phone' | 'amount' | 'note'>;
 export type DebtRefusal =
-  'payment' | 'multipleDebts' | 'invalidPhone' | 'nameTooLong' | 'amountTooLarge' | 'noteTooLong';
+  | 'payment'
+  | 'multipleDebts'
+  | 'ambiguousTotal'
+  | 'invalidPhone'
+  | 'nameTooLong'
+  | 'amountTooLarge'
+  | 'noteTooLong';
 export type DebtResult =
   { kind: 'debt'; debt: DebtDetails } | { kind: 'refusal'; reason: DebtRefusal };
 
@@ -54,26 +58,6 @@ function isPayment(tokens: Token[]): boolean {
   );
 }
 
-function readWholeQuantity(token: Token | undefined): number | null {
-  return token?.kind === 'quantity' && /^[1-9]\d*$/.test(token.keyword)
-    ? Number(token.keyword)
-    : null;
-}
-
-/** Returns the 3 of `3 bread 800 each` or `800 x 3`. Null unless `amountIndex` is a unit price's. */
-function findUnitCount(tokens: Token[], amountIndex: number): number | null {
-  if (countPhraseWords(tokens, amountIndex + 1, MULTIPLICATION_SIGNS) > 0) {
-    return readWholeQuantity(tokens[amountIndex + 2]);
-  }
-  const isUnitPrice =
-    countPhraseWords(tokens, amountIndex - 1, LEADING_UNIT_PRICE_PHRASES) > 0 ||
-    countPhraseWords(tokens, amountIndex + 1, UNIT_PRICE_PHRASES) > 0;
-  const [firstNumber, secondNumber] = tokens
-    .slice(0, amountIndex)
-    .filter(({ kind }) => kind === 'quantity' || kind === 'amount');
-  return isUnitPrice && !secondNumber ? readWholeQuantity(firstNumber) : null;
-}
-
 function findRefusal(
   { customerName, amount, note }: DebtDetails,
   tokens: Token[],
@@ -102,6 +86,7 @@ export function parseDebt(text: string): DebtResult | null {
   }
 
   const unitCount = findUnitCount(tokens, amountIndex);
+  if (unitCount === 'ambiguous') return { kind: 'refusal', reason: 'ambiguousTotal' };
   const extractedTokens: (Token | undefined)[] =
     unitCount === null ? [phoneToken, amountToken] : [phoneToken];
   const noteTokens = remainingTokens.filter((token) => !extractedTokens.includes(token));

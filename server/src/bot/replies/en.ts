@@ -14,6 +14,7 @@ export const en = {
   languageChanged: 'I will reply in English.',
   payment: 'Not saved. I only record debts. Record a payment in the Jarabook app.',
   multipleDebts: 'Not saved. Send one name and one amount in each message.',
+  ambiguousTotal: 'Not saved. Send the name and the total amount.',
   invalidPhone: 'Not saved. The phone number is not correct.',
   nameTooLong: (limit: number) => `Not saved. The name is longer than ${limit} letters.`,
   noteTooLong: (limit: number) => `Not saved. The note is longer than ${limit} letters.`,

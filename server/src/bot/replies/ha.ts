@@ -16,6 +16,7 @@ export const ha: ReplyCatalog = {
   languageChanged: 'Zan riƙa amsa muku da Hausa.',
   payment: 'Ba a ajiye ba. Bashi kawai nake rubutawa. Ku rubuta biyan bashi a manhajar Jarabook.',
   multipleDebts: 'Ba a ajiye ba. Aiko da suna ɗaya da adadin kuɗi ɗaya a kowane saƙo.',
+  ambiguousTotal: 'Ba a ajiye ba. Aiko da suna da jimillar kuɗi.',
   invalidPhone: 'Ba a ajiye ba. Lambar wayar ba daidai ba ce.',
   nameTooLong: (limit) => `Ba a ajiye ba. Sunan ya fi haruffa ${limit}.`,
   noteTooLong: (limit) => `Ba a ajiye ba. Bayanin ya fi haruffa ${limit}.`,

@@ -16,6 +16,7 @@ export const ig: ReplyCatalog = {
   languageChanged: "Aga m na-aza gị n'Igbo.",
   payment: 'Echekwaghị ya. Naanị ụgwọ ka m na-ede. Dee ịkwụ ụgwọ na ngwa Jarabook.',
   multipleDebts: "Echekwaghị ya. Zite otu aha na otu ọnụ ego n'ozi ọ bụla.",
+  ambiguousTotal: 'Echekwaghị ya. Zite aha na mkpokọta ego.',
   invalidPhone: 'Echekwaghị ya. Akara ekwentị ezighị ezi.',
   nameTooLong: (limit) => `Echekwaghị ya. Aha ahụ karịrị mkpụrụedemede ${limit}.`,
   noteTooLong: (limit) => `Echekwaghị ya. Nkọwa ahụ karịrị mkpụrụedemede ${limit}.`,

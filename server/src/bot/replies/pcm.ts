@@ -16,6 +16,7 @@ export const pcm: ReplyCatalog = {
   languageChanged: 'I go dey answer you for Pidgin.',
   payment: 'I no save am. Na only gbese I dey write. Put payment for Jarabook app.',
   multipleDebts: 'I no save am. Send one name and one amount for each message.',
+  ambiguousTotal: 'I no save am. Send di name and di total amount.',
   invalidPhone: 'I no save am. Di phone number no correct.',
   nameTooLong: (limit) => `I no save am. Di name long pass ${limit} letters.`,
   noteTooLong: (limit) => `I no save am. Di note long pass ${limit} letters.`,

@@ -16,6 +16,7 @@ export const yo: ReplyCatalog = {
   languageChanged: 'Màá máa dá yín lóhùn ní Yorùbá.',
   payment: 'A kò fi pamọ́. Gbèsè nìkan ni mò ń kọ sílẹ̀. Ẹ kọ ìsanwó sínú áàpù Jarabook.',
   multipleDebts: 'A kò fi pamọ́. Ẹ fi orúkọ kan àti iye owó kan ránṣẹ́ lẹ́ẹ̀kan.',
+  ambiguousTotal: 'A kò fi pamọ́. Ẹ fi orúkọ àti àpapọ̀ owó ránṣẹ́.',
   invalidPhone: 'A kò fi pamọ́. Nọ́ńbà fóònù kò tọ̀nà.',
   nameTooLong: (limit) => `A kò fi pamọ́. Orúkọ náà ju lẹ́tà ${limit} lọ.`,
   noteTooLong: (limit) => `A kò fi pamọ́. Àlàyé náà ju lẹ́tà ${limit} lọ.`,
