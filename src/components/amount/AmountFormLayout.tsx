@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AmountField } from './AmountField';
 import { AmountKeypad } from './AmountKeypad';
+import { SubmitOverlay } from './SubmitOverlay';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { SHADOWS, type Tone } from '../../theme/tokens';
 
@@ -55,6 +56,7 @@ export function AmountFormLayout(props: Props) {
         {!isKeyboardVisible && <AmountKeypad />}
         {saveButton}
       </View>
+      <SubmitOverlay />
     </KeyboardAvoidingView>
   );
 }

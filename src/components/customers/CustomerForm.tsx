@@ -31,7 +31,7 @@ export function CustomerForm({ customerId, defaultValues, onSave }: Props) {
 
   return (
     <>
-      <DiscardGuard subscribe={form.subscribe} isSaved={isSaved} />
+      <DiscardGuard form={form} isSaved={isSaved} />
       <ScrollBody>
         <FormTextField
           control={form.control}

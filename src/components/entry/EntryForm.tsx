@@ -55,7 +55,7 @@ export function EntryForm({ mode, defaultValues, onSave }: Props) {
 
   return (
     <FormProvider {...form}>
-      <DiscardGuard subscribe={form.subscribe} isSaved={isSaved} />
+      <DiscardGuard form={form} isSaved={isSaved} />
       <AmountFormLayout
         header={<EntryHeader mode={mode} />}
         aboveAmount={mode === 'new' && <EntryNoteBar markSaved={markSaved} />}

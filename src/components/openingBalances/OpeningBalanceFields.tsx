@@ -20,7 +20,7 @@ export function OpeningBalanceFields({ form, onSubmit }: Props) {
   const commonProps = { control: form.control, submitBehavior: 'submit' } as const;
   return (
     <>
-      <DiscardGuard subscribe={form.subscribe} />
+      <DiscardGuard form={form} />
       <FormTextField
         {...commonProps}
         name="name"

@@ -41,7 +41,7 @@ export function ShopDetailsForm({ profile, onSaved }: Props) {
 
   return (
     <>
-      <DiscardGuard subscribe={form.subscribe} isSaved={isSaved} />
+      <DiscardGuard form={form} isSaved={isSaved} />
       <ScrollBody>
         <Notice icon="storefront" tone="brand" message={t('shop.hint')} />
         <FormTextField

@@ -58,7 +58,7 @@ export function SettlementForm(props: SettlementFormProps) {
 
   return (
     <FormProvider {...form}>
-      <DiscardGuard subscribe={form.subscribe} isSaved={isSaved} />
+      <DiscardGuard form={form} isSaved={isSaved} />
       <AmountFormLayout
         header={<ScreenHeader title={title} onBack={navigation.goBack} />}
         aboveAmount={<SettlementCustomerCard customer={customer} onPress={onChangeCustomer} />}
