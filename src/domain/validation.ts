@@ -69,9 +69,9 @@ export const optionalPhoneSchema = z
   .refine((text) => text === '' || parsePhone(text) !== null, 'phone_invalid')
   .transform(parsePhone);
 
-export const phoneSchema = optionalPhoneSchema.pipe(z.string('phone_invalid'));
-
-export const phoneFormSchema = z.object({ phone: phoneSchema });
+export const phoneFormSchema = z.object({
+  phone: optionalPhoneSchema.pipe(z.string('phone_invalid')),
+});
 
 /** Returns the parsed value, or throws the first issue as a LedgerError. */
 export function validateInput<Output, Input>(
