@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore, type StoreApi } from 'zustand';
 
 import { Card } from '../ui/Card';
 import { NumericText } from '../ui/NumericText';
@@ -7,13 +8,14 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { TextButton } from '../ui/TextButton';
 
 interface Props {
-  writtenRowCount: number;
+  writtenRowCountStore: StoreApi<number>;
   rowCount: number;
   onCancel: () => void;
 }
 
-export function ExportProgress({ writtenRowCount, rowCount, onCancel }: Props) {
+export function ExportProgress({ writtenRowCountStore, rowCount, onCancel }: Props) {
   const { t } = useTranslation();
+  const writtenRowCount = useStore(writtenRowCountStore);
   const label = t('csvExport.progress', { writtenRowCount, rowCount });
   return (
     <Card className="flex-row items-center gap-4 px-3.5 py-1.5">

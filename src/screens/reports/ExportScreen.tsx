@@ -24,7 +24,7 @@ export function ExportScreen({ navigation, route }: StackScreenProps<'Export'>) 
   );
   const previewQuery = useExportPreview(range);
   const rowCount = previewQuery.isSuccess ? previewQuery.data.totals.rowCount : 0;
-  const { startExport, cancelExport, isRunning, writtenRowCount } = useCsvExport();
+  const { startExport, cancelExport, isRunning, writtenRowCountStore } = useCsvExport();
 
   function changeRange(newRange: DateRange | null) {
     // A file that is being written would no longer match the preview.
@@ -45,7 +45,7 @@ export function ExportScreen({ navigation, route }: StackScreenProps<'Export'>) 
         <BottomBar>
           {isRunning ? (
             <ExportProgress
-              writtenRowCount={writtenRowCount}
+              writtenRowCountStore={writtenRowCountStore}
               rowCount={rowCount}
               onCancel={cancelExport}
             />
